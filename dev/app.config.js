@@ -1,0 +1,14 @@
+const { expo } = require('../app.json');
+
+// Native builds use the root project. This one only bundles JavaScript, so it has no plugins.
+module.exports = {
+  name: expo.name,
+  slug: expo.slug,
+  scheme: expo.scheme,
+  version: expo.version,
+  orientation: expo.orientation,
+  userInterfaceStyle: expo.userInterfaceStyle,
+  platforms: [...expo.platforms, 'web'],
+  web: { output: 'single' },
+  experiments: { ...expo.experiments, typedRoutes: false },
+};

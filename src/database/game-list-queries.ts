@@ -1,0 +1,96 @@
+import { and, desc, eq, exists, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit/array';
+
+import type { Game } from '@/domain/game';
+import type { PlayerId } from '@/domain/player';
+import type { PlayerTotal } from '@/domain/ranking';
+import type { Seat } from '@/domain/seating';
+
+import type { Database } from './database';
+import { defineQuery } from './prepared-query';
+import { gamePlayers, games, roundDeltas, rounds } from './schema';
+
+export interface GameListItem extends Pick<Game, 'id' | 'title' | 'status' | 'createdAt'> {
+  roundCount: number;
+  seats: (Seat & PlayerTotal)[];
+}
+
+export interface GameListFilter {
+  /** Matches a game whose title contains it. An empty string matches every game. */
+  titleSearchKey: string;
+  /** Also matches a game that seats one of these players. */
+  playerIds: PlayerId[];
+  limit: number;
+}
+
+/** Binding a list as one JSON array keeps the SQL text constant, so it is prepared once. */
+function isInJsonArray(column: SQLWrapper, placeholderName: string): SQL {
+  return sql`${column} IN (SELECT value FROM json_each(${sql.placeholder(placeholderName)}))`;
+}
+
+const getPageQuery = defineQuery((database) => {
+  const matchingSeats = database
+    .select({ playerId: gamePlayers.playerId })
+    .from(gamePlayers)
+    .where(and(eq(gamePlayers.gameId, games.id), isInJsonArray(gamePlayers.playerId, 'playerIds')));
+  return database
+    .select({
+      id: games.id,
+      title: games.title,
+      status: games.status,
+      createdAt: games.createdAt,
+      roundCount: database.$count(rounds, eq(rounds.gameId, games.id)),
+    })
+    .from(games)
+    .where(
+      or(
+        sql`instr(${games.titleSearchKey}, ${sql.placeholder('titleSearchKey')}) > 0`,
+        exists(matchingSeats),
+      ),
+    )
+    .orderBy(desc(games.createdAt), desc(games.id))
+    .limit(sql.placeholder('limit'))
+    .prepare();
+});
+
+const getSeatsQuery = defineQuery((database) =>
+  database
+    .select()
+    .from(gamePlayers)
+    .where(isInJsonArray(gamePlayers.gameId, 'gameIds'))
+    .orderBy(gamePlayers.seatIndex)
+    .prepare(),
+);
+
+const getTotalsQuery = defineQuery((database) =>
+  database
+    .select({
+      gameId: rounds.gameId,
+      playerId: roundDeltas.playerId,
+      total: sql<number>`sum(${roundDeltas.delta})`,
+    })
+    .from(rounds)
+    .innerJoin(roundDeltas, eq(roundDeltas.roundRowId, rounds.rowId))
+    .where(isInJsonArray(rounds.gameId, 'gameIds'))
+    .groupBy(rounds.gameId, roundDeltas.playerId)
+    .prepare(),
+);
+
+/** The newest `filter.limit` matching games. Loads no round into JavaScript. */
+export function selectGameList(database: Database, filter: GameListFilter): GameListItem[] {
+  const gameRows = getPageQuery(database).all({
+    ...filter,
+    playerIds: JSON.stringify(filter.playerIds),
+  });
+  const gameIds = JSON.stringify(gameRows.map(({ id }) => id));
+  const seatsByGameId = groupBy(getSeatsQuery(database).all({ gameIds }), (row) => row.gameId);
+  const totalsByGameId = groupBy(getTotalsQuery(database).all({ gameIds }), (row) => row.gameId);
+  return gameRows.map((game) => ({
+    ...game,
+    seats: (seatsByGameId[game.id] ?? []).map(({ playerId, state }) => ({
+      playerId,
+      state,
+      total: totalsByGameId[game.id]?.find((row) => row.playerId === playerId)?.total ?? 0,
+    })),
+  }));
+}

@@ -1,0 +1,130 @@
+import { and, eq, gte, lt, sql } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit/array';
+import { omit } from 'es-toolkit/object';
+
+import { getRoundRules, type Game, type GameId } from '@/domain/game';
+import type { Round } from '@/domain/round';
+
+import type { Database } from './database';
+import { defineQuery, getColumnPlaceholders } from './prepared-query';
+import { convertRoundToRow, convertRowToRound } from './round-row';
+import { roundDeltas, rounds } from './schema';
+
+const gameFilter = eq(rounds.gameId, sql.placeholder('gameId'));
+const startIndexFilter = gte(rounds.roundIndex, sql.placeholder('startIndex'));
+
+const getRoundsQuery = defineQuery((database) =>
+  database.select().from(rounds).where(gameFilter).orderBy(rounds.roundIndex).prepare(),
+);
+
+const getDeltasQuery = defineQuery((database) =>
+  database
+    .select({
+      roundRowId: roundDeltas.roundRowId,
+      playerId: roundDeltas.playerId,
+      delta: roundDeltas.delta,
+    })
+    .from(rounds)
+    .innerJoin(roundDeltas, eq(roundDeltas.roundRowId, rounds.rowId))
+    .where(gameFilter)
+    .orderBy(rounds.roundIndex, rounds.rowId, roundDeltas.dealtIndex)
+    .prepare(),
+);
+
+const getInsertRoundQuery = defineQuery((database) =>
+  database
+    .insert(rounds)
+    .values(omit(getColumnPlaceholders(rounds), ['rowId']))
+    .prepare(),
+);
+
+const getInsertDeltaQuery = defineQuery((database) =>
+  database.insert(roundDeltas).values(getColumnPlaceholders(roundDeltas)).prepare(),
+);
+
+const getDeleteRangeQuery = defineQuery((database) =>
+  database
+    .delete(rounds)
+    .where(and(gameFilter, startIndexFilter, lt(rounds.roundIndex, sql.placeholder('endIndex'))))
+    .prepare(),
+);
+
+const getShiftIndexesQuery = defineQuery((database) =>
+  database
+    .update(rounds)
+    .set({ roundIndex: sql`${rounds.roundIndex} + ${sql.placeholder('offset')}` })
+    .where(and(gameFilter, startIndexFilter))
+    .prepare(),
+);
+
+export function selectRounds(database: Database, gameId: GameId): Round[] {
+  const deltaRowsByRoundRowId = groupBy(
+    getDeltasQuery(database).all({ gameId }),
+    (row) => row.roundRowId,
+  );
+  return getRoundsQuery(database)
+    .all({ gameId })
+    .map((row) => convertRowToRound(row, deltaRowsByRoundRowId[row.rowId] ?? []));
+}
+
+function insertRoundRows(database: Database, game: Game, round: Round, roundIndex: number): void {
+  const row = convertRoundToRow(round, getRoundRules(game, round));
+  const { lastInsertRowId } = getInsertRoundQuery(database).run({
+    ...row,
+    gameId: game.id,
+    roundIndex,
+  });
+  round.dealtPlayerIds.forEach((playerId, dealtIndex) => {
+    getInsertDeltaQuery(database).run({
+      roundRowId: lastInsertRowId,
+      dealtIndex,
+      playerId,
+      delta: round.deltas[playerId],
+    });
+  });
+}
+
+/** The lengths of the non-overlapping prefix and suffix in which both arrays hold the same objects. */
+function measureUnchangedRanges(
+  previous: readonly Round[],
+  next: readonly Round[],
+): { prefixLength: number; suffixLength: number } {
+  const maxLength = Math.min(previous.length, next.length);
+  let prefixLength = 0;
+  while (prefixLength < maxLength && previous[prefixLength] === next[prefixLength]) {
+    prefixLength += 1;
+  }
+  let suffixLength = 0;
+  while (
+    prefixLength + suffixLength < maxLength &&
+    previous.at(-1 - suffixLength) === next.at(-1 - suffixLength)
+  ) {
+    suffixLength += 1;
+  }
+  return { prefixLength, suffixLength };
+}
+
+/** Rewrites only the range in which `game.rounds` differs from the stored `previousRounds`. */
+export function writeChangedRounds(
+  database: Database,
+  previousRounds: readonly Round[],
+  game: Game,
+): void {
+  const { prefixLength, suffixLength } = measureUnchangedRanges(previousRounds, game.rounds);
+  const previousEndIndex = previousRounds.length - suffixLength;
+  const offset = game.rounds.length - previousRounds.length;
+
+  if (previousEndIndex > prefixLength) {
+    getDeleteRangeQuery(database).run({
+      gameId: game.id,
+      startIndex: prefixLength,
+      endIndex: previousEndIndex,
+    });
+  }
+  if (suffixLength > 0 && offset !== 0) {
+    getShiftIndexesQuery(database).run({ gameId: game.id, startIndex: previousEndIndex, offset });
+  }
+  game.rounds.slice(prefixLength, game.rounds.length - suffixLength).forEach((round, index) => {
+    insertRoundRows(database, game, round, prefixLength + index);
+  });
+}

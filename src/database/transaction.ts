@@ -1,0 +1,36 @@
+import { createFailure, createSuccess, type Result } from '@/domain/result';
+
+import type { Database } from './database';
+import { getErrorMessages, isDiskFullError } from './sqlite-error';
+
+export interface WriteError {
+  kind: 'storageFull' | 'writeFailed';
+  details: string;
+}
+
+/**
+ * Runs the synchronous `writeRows` in one transaction.
+ *
+ * Drizzle's `transaction()` is not used: it leaks a prepared BEGIN and COMMIT per call, and its
+ * unconditional ROLLBACK throws, masking the cause, when SQLITE_FULL has already rolled back.
+ */
+export function runTransaction(
+  database: Database,
+  writeRows: () => void,
+): Result<void, WriteError> {
+  const connection = database.$client;
+  try {
+    connection.execSync('BEGIN IMMEDIATE');
+    writeRows();
+    connection.execSync('COMMIT');
+    return createSuccess(undefined);
+  } catch (error) {
+    if (connection.isInTransactionSync()) {
+      connection.execSync('ROLLBACK');
+    }
+    return createFailure({
+      kind: isDiskFullError(error) ? 'storageFull' : 'writeFailed',
+      details: getErrorMessages(error),
+    });
+  }
+}

@@ -1,0 +1,21 @@
+/** Return type of an operation with expected failures. Invariant violations throw instead. */
+export type Result<Value, Failure extends { kind: string }> =
+  { ok: true; value: Value } | { ok: false; error: Failure };
+
+export function createSuccess<Value>(value: Value): Result<Value, never> {
+  return { ok: true, value };
+}
+
+export function createFailure<const Failure extends { kind: string }>(
+  error: Failure,
+): Result<never, Failure> {
+  return { ok: false, error };
+}
+
+/** Returns `result.value`. For call sites where a failure is a programming error. */
+export function unwrapResult<Value>(result: Result<Value, { kind: string }>): Value {
+  if (!result.ok) {
+    throw new Error(`Expected a successful result, got ${JSON.stringify(result.error)}`);
+  }
+  return result.value;
+}

@@ -1,0 +1,23 @@
+/** Applies NFC, trims, and replaces each run of whitespace or control characters with one space. */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+}
+
+export function countCodePoints(text: string): number {
+  return [...text].length;
+}
+
+/** Equal for texts that differ only by letter case. Upper-casing first folds "ß" and "ς" too. */
+export function getCaseInsensitiveKey(text: string): string {
+  return normalizeText(text).toUpperCase().toLowerCase().normalize('NFC');
+}
+
+/** Like `getCaseInsensitiveKey`, without diacritics: the query "leo" matches "Léo". */
+export function getSearchKey(text: string): string {
+  return getCaseInsensitiveKey(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+}
