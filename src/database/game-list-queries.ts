@@ -1,4 +1,4 @@
-import { and, desc, eq, exists, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, exists, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 
 import type { Game } from '@/domain/game';

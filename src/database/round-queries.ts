@@ -2,7 +2,7 @@ import { and, eq, gte, lt, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object';
 
-import { getRoundRules, type Game, type GameId } from '@/domain/game';
+import { type Game, type GameId, getRoundRules } from '@/domain/game';
 import type { Round } from '@/domain/round';
 
 import type { Database } from './database';

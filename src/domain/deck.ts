@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { clamp, sumBy } from 'es-toolkit/math';
 
 import type { OudlerCount, Poignee } from './round';
 
@@ -48,6 +48,14 @@ export function getDealFormat(dealtPlayerCount: number): DealFormat {
     throw new Error(`dealtPlayerCount must be 3, 4 or 5, got ${dealtPlayerCount}`);
   }
   return dealFormat;
+}
+
+/** `count` is clamped to the number of such cards in the deck. */
+export function setCardCount(pile: CardPile, rank: CardRank, count: number): CardPile {
+  return {
+    ...pile,
+    cardCounts: { ...pile.cardCounts, [rank]: clamp(count, 0, CARD_RANK_DETAILS[rank].deckCount) },
+  };
 }
 
 export function calculatePilePoints(pile: CardPile): number {

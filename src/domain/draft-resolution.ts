@@ -1,10 +1,10 @@
-import { resolveTakerPoints, type PointsError } from './points-input';
+import { type PointsError, resolveTakerPoints } from './points-input';
 import { createFailure, createSuccess, type Result } from './result';
-import { hasPartnerStep, type ContractRoundInput, type PassedRoundInput } from './round';
+import { type ContractRoundInput, hasPartnerStep, type PassedRoundInput } from './round';
 import {
+  type DraftContext,
   getDraftLineup,
   getDraftThreshold,
-  type DraftContext,
   type RoundDraft,
 } from './round-draft';
 

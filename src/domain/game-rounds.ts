@@ -1,11 +1,12 @@
-import { getCurrentRevisionId, getNextLineup, type Game } from './game';
+import { type Game, getCurrentRevisionId, getNextLineup } from './game';
 import { dropUnusedRemovedSeats } from './game-seats';
-import { MAX_DEALT_PLAYER_COUNT, MAX_ROUND_COUNT, MIN_DEALT_PLAYER_COUNT } from './limits';
+import { MAX_ROUND_COUNT } from './limits';
 import type { PlayerId } from './player';
 import { resetsPousse } from './pousse';
 import { createFailure, createSuccess, type Result } from './result';
 import {
   getParticipantIds,
+  hasValidDealtPlayerCount,
   type Lineup,
   type Round,
   type RoundId,
@@ -13,7 +14,7 @@ import {
   type RoundMetadata,
 } from './round';
 import { scoreRound } from './round-scoring';
-import { validateRoundInput, type InvalidRoundError } from './round-validation';
+import { type InvalidRoundError, validateRoundInput } from './round-validation';
 import {
   createActiveSeats,
   createLineup,
@@ -147,13 +148,8 @@ export function getOrderedParticipantIds(
  */
 export function getInsertionLineup(game: Game, roundIndex: number): Lineup {
   const followingRound = game.rounds[roundIndex];
-  const dealtPlayerCount = followingRound?.dealtPlayerIds.length ?? 0;
   // An imported round can have no dealer, and any number of dealt players.
-  if (
-    !followingRound?.dealerPlayerId ||
-    dealtPlayerCount < MIN_DEALT_PLAYER_COUNT ||
-    dealtPlayerCount > MAX_DEALT_PLAYER_COUNT
-  ) {
+  if (!followingRound?.dealerPlayerId || !hasValidDealtPlayerCount(followingRound)) {
     return getNextLineup(game);
   }
   const participantIds = getOrderedParticipantIds(game, followingRound);
@@ -164,5 +160,5 @@ export function getInsertionLineup(game: Game, roundIndex: number): Lineup {
     previousDealerId && participantIds.includes(previousDealerId)
       ? getNextDealerId(createActiveSeats(participantIds), previousDealerId)
       : followingRound.dealerPlayerId;
-  return createLineup(participantIds, dealerPlayerId, dealtPlayerCount);
+  return createLineup(participantIds, dealerPlayerId, followingRound.dealtPlayerIds.length);
 }

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate';
 
-import { getCurrentRevisionId, getCurrentRules, type Game } from './game';
+import { type Game, getCurrentRevisionId, getCurrentRules } from './game';
 import { scoreRounds } from './round-scoring';
 import type { RuleSet } from './rule-set';
 

@@ -1,4 +1,4 @@
-import { validateActivePlayerCount, type Game, type PlayerCountError } from './game';
+import { type Game, type PlayerCountError, validateActivePlayerCount } from './game';
 import { MAX_SEAT_COUNT } from './limits';
 import type { PlayerId } from './player';
 import { createFailure, createSuccess, type Result } from './result';

@@ -42,7 +42,8 @@ export interface Game extends GameDetails {
 
 export interface GameSetup extends GameDetails {
   playerIds: PlayerId[];
-  dealerPlayerId: PlayerId;
+  /** `null` only while `playerIds` is empty. */
+  dealerPlayerId: PlayerId | null;
   rules: RuleSet;
 }
 
@@ -69,8 +70,7 @@ export function createGame(
   if (!seats.ok) {
     return seats;
   }
-  const firstDealerSeat = setup.playerIds.indexOf(setup.dealerPlayerId);
-  if (firstDealerSeat === -1) {
+  if (setup.dealerPlayerId === null || !setup.playerIds.includes(setup.dealerPlayerId)) {
     throw new Error(`playerIds must include dealerPlayerId=${setup.dealerPlayerId}`);
   }
   return createSuccess({
@@ -81,7 +81,7 @@ export function createGame(
     createdAt,
     updatedAt: createdAt,
     status: 'inProgress',
-    firstDealerSeat,
+    firstDealerSeat: setup.playerIds.indexOf(setup.dealerPlayerId),
     dealerPlayerId: setup.dealerPlayerId,
     seats: seats.value,
     ruleSetRevisions: [setup.rules],

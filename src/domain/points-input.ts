@@ -1,10 +1,10 @@
 import {
   calculatePilePoints,
+  type CardPile,
   getOpposingOudlerCount,
   TOTAL_CARD_POINTS,
-  type CardPile,
 } from './deck';
-import { createKeypadValue, parseKeypadValue, type KeypadValue } from './keypad-value';
+import { createKeypadValue, type KeypadValue, parseKeypadValue } from './keypad-value';
 import { createFailure, createSuccess, type Result } from './result';
 import type { OudlerCount, Side } from './round';
 import { takerPointsSchema } from './round-validation';

@@ -19,3 +19,9 @@ export function unwrapResult<Value>(result: Result<Value, { kind: string }>): Va
   }
   return result.value;
 }
+
+export function getResultError<Failure extends { kind: string }>(
+  result: Result<unknown, Failure>,
+): Failure | null {
+  return result.ok ? null : result.error;
+}

@@ -10,13 +10,13 @@ import {
 } from './points-input';
 import {
   allowsSecondPoignee,
-  CONTRACTS,
-  hasPartnerStep,
-  NO_BONUSES,
   type Bonuses,
   type Contract,
   type ContractRoundInput,
+  CONTRACTS,
+  hasPartnerStep,
   type Lineup,
+  NO_BONUSES,
   type OudlerCount,
   type PassedRoundInput,
 } from './round';
@@ -99,7 +99,10 @@ export function getDraftLineup(draft: RoundDraft, context: DraftContext): Lineup
   return draft.lineupCorrection?.corrected ?? context.defaultLineup;
 }
 
-export function getDraftThreshold(draft: RoundDraft, rules: RuleSet): number | null {
+export function getDraftThreshold(
+  draft: Pick<RoundDraft, 'oudlers'>,
+  rules: RuleSet,
+): number | null {
   return draft.oudlers === null ? null : rules.thresholds[draft.oudlers];
 }
 

@@ -12,14 +12,14 @@ import { createFailure, createSuccess, type Result } from './result';
 import {
   allowsSecondPoignee,
   CHELEM_VALUES,
+  type ContractRoundInput,
   CONTRACTS,
   getParticipantIds,
   hasPartnerStep,
+  type ImportedRoundInput,
   OUDLER_COUNTS,
   PETIT_AU_BOUT_VALUES,
   POIGNEE_VALUES,
-  type ContractRoundInput,
-  type ImportedRoundInput,
   type RoundInput,
 } from './round';
 import { sumDeltas } from './scoring';

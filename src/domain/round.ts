@@ -1,3 +1,4 @@
+import { MAX_DEALT_PLAYER_COUNT, MIN_DEALT_PLAYER_COUNT } from './limits';
 import type { PlayerId } from './player';
 
 export const CONTRACTS = ['petite', 'pousse', 'garde', 'gardeSans', 'gardeContre'] as const;
@@ -111,7 +112,7 @@ export function getParticipantIds(
 }
 
 export function hasPartnerStep(lineup: Pick<Lineup, 'dealtPlayerIds'>): boolean {
-  return lineup.dealtPlayerIds.length === 5;
+  return lineup.dealtPlayerIds.length === MAX_DEALT_PLAYER_COUNT;
 }
 
 /** A round holds two poignées at most, so a second one requires a first on exactly one side. */
@@ -119,4 +120,30 @@ export function allowsSecondPoignee(
   bonuses: Pick<Bonuses, 'poigneeAttack' | 'poigneeDefense'>,
 ): boolean {
   return (bonuses.poigneeAttack === 'none') !== (bonuses.poigneeDefense === 'none');
+}
+
+export function hasValidDealtPlayerCount({
+  dealtPlayerIds,
+}: Pick<Lineup, 'dealtPlayerIds'>): boolean {
+  return (
+    dealtPlayerIds.length >= MIN_DEALT_PLAYER_COUNT &&
+    dealtPlayerIds.length <= MAX_DEALT_PLAYER_COUNT
+  );
+}
+
+/** Copies the lineup out of a round, without the round's other fields. */
+export function getLineup({ dealerPlayerId, dealtPlayerIds, deadPlayerIds }: Lineup): Lineup {
+  return { dealerPlayerId, dealtPlayerIds, deadPlayerIds };
+}
+
+/** The poignées shown by either side. */
+export function listPoignees({
+  poigneeAttack,
+  poigneeDefense,
+  secondPoignee = 'none',
+}: Pick<Bonuses, 'poigneeAttack' | 'poigneeDefense'> & Partial<Bonuses>): Exclude<
+  Poignee,
+  'none'
+>[] {
+  return [poigneeAttack, poigneeDefense, secondPoignee].filter((poignee) => poignee !== 'none');
 }

@@ -1,14 +1,15 @@
 import { sum, sumBy } from 'es-toolkit/math';
 
 import type { PlayerId } from './player';
-import type {
-  Bonuses,
-  ContractDeclaration,
-  Deltas,
-  ImportedRoundInput,
-  PenaltyRoundInput,
-  Poignee,
-  RoundInput,
+import {
+  type Bonuses,
+  type ContractDeclaration,
+  type Deltas,
+  type ImportedRoundInput,
+  listPoignees,
+  type PenaltyRoundInput,
+  type Poignee,
+  type RoundInput,
 } from './round';
 import type { RuleSet } from './rule-set';
 
@@ -38,6 +39,8 @@ export interface ContractOutcome {
 export interface ScoreBreakdown extends ContractOutcome {
   /** `announcedMargin` rounded to `marginRoundingStep`. */
   roundedMargin: number;
+  /** `rules.base`, or the contract's fixed value. */
+  base: number;
   /** 1 when `scoringMethod` is `fixedValue`. */
   multiplier: number;
   contractScore: number;
@@ -118,9 +121,10 @@ export function calculateScoreBreakdown(
 
   const contractScore = multiplyScore(base + roundedMargin, contractSign * multiplier);
   const petitScore = multiplyScore(rules.petitBonus, PETIT_SIGNS[round.petitAuBout] * multiplier);
-  const poigneeScores = [round.poigneeAttack, round.poigneeDefense, round.secondPoignee ?? 'none']
-    .filter((poignee) => poignee !== 'none')
-    .map((poignee) => ({ poignee, score: multiplyScore(rules.poignee[poignee], contractSign) }));
+  const poigneeScores = listPoignees(round).map((poignee) => ({
+    poignee,
+    score: multiplyScore(rules.poignee[poignee], contractSign),
+  }));
   const chelemScore = round.chelem === 'none' ? 0 : rules.chelem[round.chelem];
   const signedScore =
     contractScore + petitScore + sumBy(poigneeScores, ({ score }) => score) + chelemScore;
@@ -136,6 +140,7 @@ export function calculateScoreBreakdown(
   return {
     ...outcome,
     roundedMargin,
+    base,
     multiplier,
     contractScore,
     petitScore,

@@ -9,6 +9,9 @@ export interface Seat {
   state: SeatState;
 }
 
+/** A seat's state in one round. */
+export type PlayerStatus = SeatState | 'dead';
+
 function rotateArray<Item>(items: readonly Item[], startIndex: number): Item[] {
   return [...items.slice(startIndex), ...items.slice(0, startIndex)];
 }
@@ -23,6 +26,10 @@ export function getSeatedPlayerIds(seats: readonly Seat[]): PlayerId[] {
 
 export function getActivePlayerIds(seats: readonly Seat[]): PlayerId[] {
   return getSeatedPlayerIds(seats.filter((seat) => seat.state === 'active'));
+}
+
+export function getPlayerStatus(seat: Seat, lineup: Lineup): PlayerStatus {
+  return lineup.deadPlayerIds.includes(seat.playerId) ? 'dead' : seat.state;
 }
 
 /** The first active player after the seat of `dealerPlayerId`, which need not be active. */

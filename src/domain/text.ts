@@ -21,3 +21,9 @@ export function getSearchKey(text: string): string {
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '');
 }
+
+/** Accepts a decimal point or comma, and a hyphen or a true minus. Never returns -0. */
+export function parseDecimalText(text: string): number | null {
+  const asciiText = text.trim().replace('−', '-').replace(',', '.');
+  return /^[+-]?\d+(\.\d*)?$/.test(asciiText) ? Number(asciiText) || 0 : null;
+}

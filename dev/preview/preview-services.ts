@@ -1,0 +1,14 @@
+import { noop } from 'es-toolkit/function';
+
+import type { Services } from '@/services/services';
+
+import { createBrowserDatabaseService } from './browser-database-service';
+
+/** The URL's query selects the scenario. With no query, the preview is a fresh install. */
+export async function createPreviewServices(): Promise<Services> {
+  const scenario = new URLSearchParams(window.location.search);
+  return {
+    appearance: { applyDarkMode: noop, getDynamicColor: () => scenario.get('dynamicColor') },
+    database: await createBrowserDatabaseService(scenario),
+  };
+}

@@ -1,0 +1,1 @@
+export { ManagePlayersScreen as default } from '@/screens/manage-players/manage-players-screen';

@@ -1,0 +1,1 @@
+export { RoundEntryScreen as default } from '@/screens/round-entry/round-entry-screen';

@@ -1,0 +1,1 @@
+export { NewGameScreen as default } from '@/screens/new-game/new-game-screen';

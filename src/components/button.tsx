@@ -1,0 +1,91 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_SIZE, RADII, SPACING, type ThemeColor, useAppTheme } from '@/theme/theme';
+
+import { Icon } from './icon';
+import { Text } from './primitives';
+import { Touchable } from './touchable';
+
+const VARIANT_COLORS = {
+  primary: { background: 'accent', foreground: 'onAccent' },
+  secondary: { background: 'accentContainer', foreground: 'accent' },
+  highlight: { background: 'highlight', foreground: 'onHighlight' },
+  destructive: { background: 'negative', foreground: 'onNegative' },
+  text: { background: 'transparent', foreground: 'accent' },
+} satisfies Record<string, { background: ThemeColor; foreground: ThemeColor }>;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANT_COLORS;
+  icon?: LucideIcon;
+  accessibilityLabel?: string;
+  isCompact?: boolean;
+  isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+  /** The button's share of the free width of a row. */
+  flexGrow?: number;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  accessibilityLabel = label,
+  isCompact = false,
+  isDisabled = false,
+  isBusy = false,
+  flexGrow,
+}: ButtonProps): ReactElement {
+  const { colors } = useAppTheme();
+  const { background, foreground } = VARIANT_COLORS[variant];
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      disabled={isDisabled}
+      onPress={isBusy ? undefined : () => onPress()}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        { backgroundColor: colors[background], flexGrow },
+      ]}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {icon && !isBusy && <Icon icon={icon} color={foreground} size={isCompact ? 16 : 20} />}
+      <Text
+        variant={isCompact ? 'label' : 'bodyStrong'}
+        color={foreground}
+        maxFontSizeMultiplier={1.6}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 52,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.s,
+    paddingHorizontal: SPACING.l,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.button,
+  },
+  compact: {
+    minHeight: MIN_TOUCH_SIZE,
+    gap: SPACING.optionGap,
+    paddingHorizontal: SPACING.m,
+    borderRadius: 14,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

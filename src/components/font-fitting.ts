@@ -1,0 +1,39 @@
+import { clamp, sumBy } from 'es-toolkit/math';
+import { useWindowDimensions } from 'react-native';
+
+import { MAX_CONTENT_WIDTH } from '@/theme/theme';
+
+/** Approximate advance widths in em, rounded up from Inter SemiBold and Fraunces. */
+function estimateCharacterWidth(character: string): number {
+  if (/[ iIjl.,'’·]/.test(character)) {
+    return 0.28;
+  }
+  if (/[frt-]/.test(character)) {
+    return 0.4;
+  }
+  if (/[mwMW]/.test(character)) {
+    return 0.93;
+  }
+  return /\p{Ll}/u.test(character) ? 0.6 : 0.68;
+}
+
+export function estimateTextWidth(text: string, fontSize: number): number {
+  return sumBy([...text], estimateCharacterWidth) * fontSize;
+}
+
+/**
+ * One font size at which all of `texts` fit `width`. Native `adjustsFontSizeToFit` shrinks each
+ * text on its own, which gives neighbouring cells different sizes.
+ */
+export function fitFontSize(
+  texts: readonly string[],
+  width: number,
+  range: { min: number; max: number },
+): number {
+  const maxUnitWidth = Math.max(...texts.map((text) => estimateTextWidth(text, 1)));
+  return clamp(Math.floor((width / maxUnitWidth) * 2) / 2, range.min, range.max);
+}
+
+export function useContentWidth(): number {
+  return Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+}

@@ -1,0 +1,98 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+
+import { Icon } from './icon';
+import { Box, Text } from './primitives';
+import { Touchable } from './touchable';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  leading?: ReactNode;
+  value?: string;
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  trailing,
+  isDestructive,
+}: ListRowProps): ReactElement {
+  return (
+    <Box
+      minHeight={52}
+      flexDirection="row"
+      alignItems="center"
+      gap="m"
+      paddingHorizontal="l"
+      paddingVertical="s"
+    >
+      {icon && (
+        <Box
+          width={36}
+          height={36}
+          alignItems="center"
+          justifyContent="center"
+          borderRadius="option"
+          backgroundColor={isDestructive ? 'negativeContainer' : 'accentContainer'}
+        >
+          <Icon icon={icon} color={isDestructive ? 'negative' : 'accent'} />
+        </Box>
+      )}
+      {leading}
+      <Box
+        flex={1}
+        flexDirection="row"
+        flexWrap="wrap"
+        alignItems="center"
+        justifyContent="space-between"
+        columnGap="s"
+      >
+        <Box flexShrink={1} gap="xxs">
+          <Text color={isDestructive ? 'negative' : 'text'}>{title}</Text>
+          {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
+        </Box>
+        {value !== undefined && (
+          <Text color="textMuted" fontSize={15}>
+            {value}
+          </Text>
+        )}
+      </Box>
+      {trailing}
+    </Box>
+  );
+}
+
+interface ButtonRowProps extends ListRowProps {
+  onPress: () => void;
+  hasChevron?: boolean;
+}
+
+export function ButtonRow({
+  onPress,
+  hasChevron = true,
+  trailing,
+  ...rowProps
+}: ButtonRowProps): ReactElement {
+  const label = [rowProps.title, rowProps.value, rowProps.subtitle].filter(Boolean).join(', ');
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()}>
+      <ListRow
+        {...rowProps}
+        trailing={
+          <>
+            {trailing}
+            {hasChevron && <Icon icon={ChevronRight} color="textMuted" />}
+          </>
+        }
+      />
+    </Touchable>
+  );
+}

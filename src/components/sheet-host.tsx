@@ -1,0 +1,52 @@
+import { omit } from 'es-toolkit/object';
+import {
+  createContext,
+  type Dispatch,
+  Fragment,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+  use,
+  useId,
+  useLayoutEffect,
+  useState,
+} from 'react';
+
+import { Box } from './primitives';
+
+type SheetById = Record<string, ReactNode>;
+
+const SetSheetsContext = createContext<Dispatch<SetStateAction<SheetById>> | null>(null);
+
+/**
+ * Draws the sheets of one stack screen above it and above its tab bar. Sheets are ordinary views:
+ * iOS cannot present a native `Modal` while another one is being dismissed.
+ */
+export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+  const [sheetById, setSheetById] = useState<SheetById>({});
+  const sheets = Object.entries(sheetById);
+  return (
+    <SetSheetsContext value={setSheetById}>
+      <Box flex={1} collapsable={false} aria-hidden={sheets.length > 0}>
+        {children}
+      </Box>
+      {sheets.map(([id, sheet]) => (
+        <Fragment key={id}>{sheet}</Fragment>
+      ))}
+    </SetSheetsContext>
+  );
+}
+
+/** Renders `children` in the nearest `SheetHost`. */
+export function SheetPortal({ children }: { children: ReactNode }): null {
+  const id = useId();
+  const setSheetById = use(SetSheetsContext);
+  if (!setSheetById) {
+    throw new Error('SheetPortal requires a SheetHost ancestor');
+  }
+  useLayoutEffect(() => {
+    setSheetById((sheetById) => ({ ...sheetById, [id]: children }));
+    return () => setSheetById((sheetById) => omit(sheetById, [id]));
+  }, [id, children, setSheetById]);
+  return null;
+}

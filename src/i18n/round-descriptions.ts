@@ -1,0 +1,73 @@
+import { compact } from 'es-toolkit/array';
+import type { TFunction } from 'i18next';
+
+import type { PlayerId } from '@/domain/player';
+import type { Contract, RoundInput } from '@/domain/round';
+import type { RuleSet } from '@/domain/rule-set';
+import { type ContractOutcome, findContractOutcome } from '@/domain/scoring';
+
+import { type Formatters, joinNames } from './formatters';
+
+type GetNamedPlayer = (playerId: PlayerId) => { name: string };
+
+/** "won by 6" */
+export function describeMargin(t: TFunction, outcome: ContractOutcome): string {
+  return t(outcome.isWon ? 'tarot.wonBy' : 'tarot.lostBy', { margin: outcome.announcedMargin });
+}
+
+/** "Garde won by 6" */
+export function describeContract(
+  t: TFunction,
+  contract: Contract,
+  outcome: ContractOutcome | null,
+): string {
+  const contractName = t(`tarot.contracts.${contract}`);
+  return outcome ? `${contractName} ${describeMargin(t, outcome)}` : contractName;
+}
+
+/** "×2", or "40" with fixed contract values. */
+export function describeContractValue(
+  { formatNumber }: Formatters,
+  contract: Contract,
+  rules: RuleSet,
+): string {
+  return rules.scoringMethod === 'fixedValue'
+    ? formatNumber(rules.contractValues[contract])
+    : `×${formatNumber(rules.multipliers[contract])}`;
+}
+
+/** "Dead: Inès, Léo", or `null` when `deadPlayerIds` is empty. */
+export function describeDeadPlayers(
+  t: TFunction,
+  deadPlayerIds: PlayerId[],
+  getPlayer: GetNamedPlayer,
+): string | null {
+  return deadPlayerIds.length === 0
+    ? null
+    : t('tarot.deadPlayers', {
+        count: deadPlayerIds.length,
+        names: joinNames(deadPlayerIds.map(getPlayer)),
+      });
+}
+
+/** "Garde won by 6, taken by Inès, with Margot" */
+export function describeRound(
+  t: TFunction,
+  round: RoundInput,
+  rules: RuleSet,
+  getPlayer: GetNamedPlayer,
+): string {
+  if (round.kind === 'passed') {
+    return t('tarot.allPassed');
+  }
+  if (round.kind === 'penalty') {
+    return `${t('tarot.penalty')}, ${getPlayer(round.penalizedPlayerId).name}`;
+  }
+  return compact([
+    round.contract
+      ? describeContract(t, round.contract, findContractOutcome(round, rules))
+      : t('tarot.importedRound'),
+    round.takerId && t('tarot.takenBy', { name: getPlayer(round.takerId).name }),
+    round.partnerId && t('tarot.withPartner', { name: getPlayer(round.partnerId).name }),
+  ]).join(', ');
+}

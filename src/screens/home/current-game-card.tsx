@@ -1,0 +1,97 @@
+import { sortBy } from 'es-toolkit/array';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/components/avatar';
+import { Button } from '@/components/button';
+import { FeltBackground } from '@/components/felt-background';
+import { IconButton } from '@/components/icon-button';
+import { OudlerFan } from '@/components/oudler-fan';
+import { Box, FITTED_TEXT_PROPS, Text } from '@/components/primitives';
+import { ScoreText } from '@/components/score-text';
+import { useScreenNavigation } from '@/components/use-screen-navigation';
+import { useFormatters } from '@/i18n/formatters';
+
+import type { GameItemProps } from './game-row';
+
+const MAX_COLUMN_COUNT = 5;
+
+export function CurrentGameCard({ game, onOpenMenu }: GameItemProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatGameName } = useFormatters();
+  const { pushRoute } = useScreenNavigation();
+  const name = formatGameName(game);
+  const time = formatDate(game.createdAt, 'time');
+  const rowCount = Math.ceil(game.players.length / MAX_COLUMN_COUNT);
+  const columnCount = Math.ceil(game.players.length / rowCount);
+  return (
+    <Box padding="l" gap="m" borderRadius="header" backgroundColor="header" overflow="hidden">
+      <FeltBackground />
+      <Box flexDirection="row" gap="xs">
+        <Box flex={1} gap="xxs" paddingLeft="xxs">
+          <Text variant="sectionLabel" color="highlight">
+            {t('common.gameStatus.inProgress')} ·{' '}
+            {t('common.roundCount', { count: game.roundCount })}
+          </Text>
+          <Text
+            role="heading"
+            variant="title"
+            fontSize={23}
+            color="onHeader"
+            maxFontSizeMultiplier={1.4}
+          >
+            {name}
+          </Text>
+          <Text variant="caption" color="onHeaderMuted">
+            {game.title === null ? time : `${formatDate(game.createdAt, 'fullDate')} · ${time}`}
+          </Text>
+        </Box>
+        <OudlerFan width={96} />
+      </Box>
+      <Box flexDirection="row" flexWrap="wrap" justifyContent="center" rowGap="m">
+        {sortBy(game.players, [({ total }): number => -total]).map((player) => (
+          <Box
+            key={player.id}
+            accessible
+            width={`${Math.floor(100 / columnCount)}%`}
+            alignItems="center"
+            paddingHorizontal="xxs"
+          >
+            <Avatar
+              player={player}
+              size={38}
+              status={player.state}
+              isLeader={player.isLeader}
+              isOnFelt
+            />
+            <Text variant="caption" color="onHeaderMuted" marginTop="xs" {...FITTED_TEXT_PROPS}>
+              {player.name}
+            </Text>
+            <ScoreText
+              score={player.total}
+              fontSize={Math.abs(player.total) < 1000 ? 18 : 14}
+              color="onHeader"
+            />
+          </Box>
+        ))}
+      </Box>
+      <Box flexDirection="row" alignItems="center" gap="s">
+        <Button
+          label={t('home.resume')}
+          icon={Play}
+          variant="highlight"
+          flexGrow={1}
+          onPress={() => pushRoute(`/game/${game.id}`)}
+        />
+        <IconButton
+          icon={Ellipsis}
+          color="onHeader"
+          label={t('home.gameActions', { name, time })}
+          onPress={() => onOpenMenu(game)}
+        />
+      </Box>
+    </Box>
+  );
+}

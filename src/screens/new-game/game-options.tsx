@@ -1,0 +1,49 @@
+import { compact } from 'es-toolkit/array';
+import { useAtom } from 'jotai';
+import Flag from 'lucide-react-native/icons/flag';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '@/components/card';
+import { ButtonRow } from '@/components/list-row';
+import type { GameDetails } from '@/domain/game';
+import { gameSetupAtom } from '@/state/game-setup';
+
+import { GameDetailsSheet } from '../shared/game-details-sheet';
+
+export function GameOptions(): ReactElement {
+  const { t } = useTranslation();
+  const [setup, updateSetup] = useAtom(gameSetupAtom);
+  const [isEditingDetails, setIsEditingDetails] = useState(false);
+  const { title, endCondition } = setup;
+  const detailsSummary = compact([
+    title,
+    endCondition &&
+      t(`seating.details.summaries.${endCondition.kind}`, { count: endCondition.value }),
+  ]).join(' · ');
+
+  const saveDetails = (details: GameDetails): void => {
+    updateSetup(details);
+    setIsEditingDetails(false);
+  };
+
+  return (
+    <>
+      <RowGroup>
+        <ButtonRow
+          title={t('seating.details.title')}
+          icon={Flag}
+          value={detailsSummary || t('seating.details.optional')}
+          onPress={() => setIsEditingDetails(true)}
+        />
+      </RowGroup>
+      {isEditingDetails && (
+        <GameDetailsSheet
+          details={setup}
+          onSave={saveDetails}
+          onClose={() => setIsEditingDetails(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { useFonts } from 'expo-font';
+import { Provider, useAtomValue } from 'jotai';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import type { Services } from '@/services/services';
+import { settingsAtom } from '@/state/settings';
+import { startApp, type StartupResult } from '@/state/startup';
+import { FONT_SOURCES } from '@/theme/fonts';
+
+import { AppearanceProvider } from './appearance-provider';
+import { StartupErrorScreen } from './startup-error-screen';
+
+interface AppProvidersProps {
+  services: Services;
+  children: ReactNode;
+}
+
+function StartedApp({ services, children }: AppProvidersProps): ReactElement {
+  const settings = useAtomValue(settingsAtom);
+  return (
+    <AppearanceProvider settings={settings} appearance={services.appearance}>
+      <GestureHandlerRootView>
+        <KeyboardProvider>{children}</KeyboardProvider>
+      </GestureHandlerRootView>
+    </AppearanceProvider>
+  );
+}
+
+/** Renders nothing, behind the splash screen, until the fonts and the database are ready. */
+export function AppProviders({ services, children }: AppProvidersProps): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const [startup, setStartup] = useState<StartupResult | null>(null);
+  const [attemptCount, setAttemptCount] = useState(1);
+
+  useEffect(() => {
+    void startApp(services).then(setStartup);
+  }, [services, attemptCount]);
+
+  if (!startup || (!areFontsLoaded && !fontError)) {
+    return null;
+  }
+  if (!startup.ok) {
+    return (
+      <AppearanceProvider settings={DEFAULT_SETTINGS} appearance={services.appearance}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <StartupErrorScreen
+            error={startup.error}
+            onRetry={() => setAttemptCount(attemptCount + 1)}
+          />
+        </SafeAreaProvider>
+      </AppearanceProvider>
+    );
+  }
+  return (
+    <Provider store={startup.value}>
+      <StartedApp services={services}>{children}</StartedApp>
+    </Provider>
+  );
+}

@@ -1,0 +1,51 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { SheetHost } from '@/components/sheet-host';
+import { Toast } from '@/components/toast';
+import { useAppTheme } from '@/theme/theme';
+
+import { useAppLifecycle } from './use-app-lifecycle';
+
+/** These open other screens, so they stay in the stack: iOS would stack modal upon modal. */
+const BOTTOM_SLIDE_ROUTES = ['new-game/index', 'game/[gameId]/players'];
+
+function FocusedToast(): ReactElement | null {
+  return useIsFocused() ? <Toast /> : null;
+}
+
+function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
+  return (
+    <>
+      <SheetHost>{children}</SheetHost>
+      <FocusedToast />
+    </>
+  );
+}
+
+export function RootLayout(): ReactElement {
+  const { colors, colorScheme } = useAppTheme();
+  const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+  const navigationColors = {
+    ...baseTheme.colors,
+    background: colors.background,
+    card: colors.surface,
+    primary: colors.accent,
+  };
+  useAppLifecycle();
+  return (
+    <ThemeProvider value={{ ...baseTheme, colors: navigationColors }}>
+      <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="game/[gameId]/round" options={{ presentation: 'modal' }} />
+        {BOTTOM_SLIDE_ROUTES.map((name) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            options={{ animation: 'slide_from_bottom', animationDuration: 250 }}
+          />
+        ))}
+      </Stack>
+    </ThemeProvider>
+  );
+}

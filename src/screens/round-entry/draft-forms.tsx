@@ -1,0 +1,82 @@
+import { isEqual } from 'es-toolkit/predicate';
+import { useAtomValue, useSetAtom } from 'jotai';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getCurrentRules, getNextLineup, getRoundRules } from '@/domain/game';
+import { getInsertionLineup } from '@/domain/game-rounds';
+import {
+  type ContractRoundInput,
+  getLineup,
+  type PassedRoundInput,
+  type RoundMetadata,
+} from '@/domain/round';
+import { createDraftFromRound, createEmptyDraft, isDraftEmpty } from '@/domain/round-draft';
+import { getDraftAtom, updateDraftAtom } from '@/state/drafts';
+import { settingsAtom } from '@/state/settings';
+
+import type { RoundEntry } from './round-entry';
+import { RoundForm } from './round-form';
+
+/** Its draft is stored, so leaving the screen loses nothing and needs no confirmation. */
+export function NextRoundForm({ entry }: { entry: RoundEntry }): ReactElement {
+  const { game } = entry;
+  const { pointsMode } = useAtomValue(settingsAtom);
+  const storedDraft = useAtomValue(getDraftAtom(game.id));
+  const updateDraft = useSetAtom(updateDraftAtom);
+  return (
+    <RoundForm
+      entry={entry}
+      context={{
+        defaultLineup: getNextLineup(game),
+        rules: getCurrentRules(game),
+        recordedContract: null,
+      }}
+      rawDraft={storedDraft ?? createEmptyDraft(pointsMode)}
+      onUpdateRawDraft={(getNextDraft) => updateDraft(game.id, getNextDraft)}
+      hasUnsavedChanges={false}
+    />
+  );
+}
+
+export function InsertedRoundForm({ entry }: { entry: RoundEntry }): ReactElement {
+  const { game, roundIndex } = entry;
+  const { pointsMode } = useAtomValue(settingsAtom);
+  const [draft, setDraft] = useState(() => createEmptyDraft(pointsMode));
+  return (
+    <RoundForm
+      entry={entry}
+      context={{
+        defaultLineup: getInsertionLineup(game, roundIndex),
+        rules: getCurrentRules(game),
+        recordedContract: null,
+      }}
+      rawDraft={draft}
+      onUpdateRawDraft={setDraft}
+      hasUnsavedChanges={!isDraftEmpty(draft)}
+    />
+  );
+}
+
+interface EditedRoundFormProps {
+  entry: RoundEntry;
+  round: (ContractRoundInput | PassedRoundInput) & RoundMetadata;
+}
+
+export function EditedRoundForm({ entry, round }: EditedRoundFormProps): ReactElement {
+  const { t } = useTranslation();
+  const [initialDraft] = useState(() => createDraftFromRound(round));
+  const [draft, setDraft] = useState(initialDraft);
+  const rules = getCurrentRules(entry.game);
+  const haveRulesChanged = !isEqual(rules, getRoundRules(entry.game, round));
+  return (
+    <RoundForm
+      entry={entry}
+      context={{ defaultLineup: getLineup(round), rules, recordedContract: initialDraft.contract }}
+      rawDraft={draft}
+      onUpdateRawDraft={setDraft}
+      hasUnsavedChanges={!isEqual(draft, initialDraft)}
+      notice={haveRulesChanged ? t('roundEntry.rulesChanged') : undefined}
+    />
+  );
+}

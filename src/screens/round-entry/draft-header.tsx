@@ -1,0 +1,110 @@
+import { compact } from 'es-toolkit/array';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/button';
+import { playSelectionHaptic } from '@/components/haptics';
+import { Icon } from '@/components/icon';
+import { Box, FITTED_TEXT_PROPS, Text } from '@/components/primitives';
+import { ScreenHeader } from '@/components/screen-header';
+import { Touchable } from '@/components/touchable';
+import type { Lineup, RoundId } from '@/domain/round';
+import { describeDeadPlayers } from '@/i18n/round-descriptions';
+import { MIN_TOUCH_SIZE } from '@/theme/theme';
+
+import { LineupSheet } from './lineup-sheet';
+import type { RoundEntry, UpdateDraft } from './round-entry';
+import { RoundMenuButton } from './round-menu-button';
+
+interface DraftHeaderProps {
+  entry: RoundEntry;
+  lineup: Lineup;
+  defaultLineup: Lineup;
+  isPassed: boolean;
+  onUpdateDraft: UpdateDraft;
+  onDeleteRound: (roundId: RoundId) => void;
+}
+
+export function DraftHeader({
+  entry,
+  lineup,
+  defaultLineup,
+  isPassed,
+  onUpdateDraft,
+  onDeleteRound,
+}: DraftHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const [isCorrectingLineup, setIsCorrectingLineup] = useState(false);
+  const title = t('common.roundNumber', { roundNumber: entry.roundIndex + 1 });
+  const deadPlayersText = describeDeadPlayers(t, lineup.deadPlayerIds, entry.getPlayer);
+  const lineupText = compact([
+    t('tarot.dealerDeals', { name: entry.getPlayer(lineup.dealerPlayerId).name }),
+    deadPlayersText,
+  ]).join(' · ');
+  const needsShortLabel = deadPlayersText !== null || entry.target.mode === 'edit';
+
+  const togglePassed = (): void => {
+    playSelectionHaptic();
+    onUpdateDraft((draft) => ({ ...draft, isPassed: !draft.isPassed }));
+  };
+
+  return (
+    <ScreenHeader
+      navigationKind="close"
+      title={
+        <Touchable
+          aria-label={`${title}, ${lineupText}`}
+          accessibilityHint={t('roundEntry.lineup.title')}
+          onPress={() => setIsCorrectingLineup(true)}
+          style={styles.titleButton}
+        >
+          <Text variant="heading" {...FITTED_TEXT_PROPS}>
+            {title}
+          </Text>
+          <Box flexDirection="row" alignItems="center">
+            <Text
+              color="accent"
+              fontSize={12}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+              style={styles.lineupText}
+            >
+              {lineupText}
+            </Text>
+            <Icon icon={ChevronRight} color="accent" size={14} />
+          </Box>
+        </Touchable>
+      }
+    >
+      <Box maxWidth="50%" marginRight={entry.target.mode === 'edit' ? 'none' : 's'}>
+        <Button
+          label={t(needsShortLabel ? 'roundEntry.passShort' : 'tarot.allPassed')}
+          variant={isPassed ? 'primary' : 'secondary'}
+          isCompact
+          onPress={togglePassed}
+        />
+      </Box>
+      <RoundMenuButton entry={entry} onDeleteRound={onDeleteRound} />
+      {isCorrectingLineup && (
+        <LineupSheet
+          entry={entry}
+          initialLineup={lineup}
+          onChange={(corrected) =>
+            onUpdateDraft((draft) => ({
+              ...draft,
+              lineupCorrection: { original: defaultLineup, corrected },
+            }))
+          }
+          onClose={() => setIsCorrectingLineup(false)}
+        />
+      )}
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleButton: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  lineupText: { flexShrink: 1 },
+});

@@ -1,0 +1,104 @@
+import { type ReactElement, useState } from 'react';
+
+import { Banner } from '@/components/banner';
+import { Screen, ScrollContent } from '@/components/screen';
+import { calculatePousseMultiplier } from '@/domain/pousse';
+import {
+  type DraftContext,
+  getDraftLineup,
+  reconcileDraft,
+  type RoundDraft,
+} from '@/domain/round-draft';
+
+import { BonusView } from './bonus-view';
+import { ContractSteps } from './contract-steps';
+import { DraftFooter } from './draft-footer';
+import { DraftHeader } from './draft-header';
+import { previewDraft } from './draft-preview';
+import { PassedNotice } from './passed-notice';
+import type { RoundEntry, UpdateDraft } from './round-entry';
+import { useRoundSubmission } from './use-round-submission';
+
+interface RoundFormProps {
+  entry: RoundEntry;
+  context: DraftContext;
+  /** Not yet reconciled with `context`. */
+  rawDraft: RoundDraft;
+  onUpdateRawDraft: UpdateDraft;
+  hasUnsavedChanges: boolean;
+  notice?: string;
+}
+
+/** The form of a contract or all-passed round. */
+export function RoundForm({
+  entry,
+  context,
+  rawDraft,
+  onUpdateRawDraft,
+  hasUnsavedChanges,
+  notice,
+}: RoundFormProps): ReactElement {
+  const submission = useRoundSubmission(entry, hasUnsavedChanges);
+  const [showsBonuses, setShowsBonuses] = useState(false);
+  const draft = reconcileDraft(rawDraft, context);
+  const lineup = getDraftLineup(draft, context);
+  const pousseMultiplier = calculatePousseMultiplier(
+    entry.game.rounds,
+    entry.roundIndex,
+    context.rules,
+  );
+  const preview = previewDraft(draft, context, pousseMultiplier);
+  const updateDraft: UpdateDraft = (getNextDraft) =>
+    onUpdateRawDraft((current) => getNextDraft(reconcileDraft(current, context)));
+
+  return (
+    <Screen variant="modal">
+      {showsBonuses ? (
+        <BonusView
+          entry={entry}
+          lineup={lineup}
+          rules={context.rules}
+          bonuses={draft.bonuses}
+          preview={preview.ok ? preview.value.contract : null}
+          onUpdateDraft={updateDraft}
+          onClose={() => setShowsBonuses(false)}
+        />
+      ) : (
+        <>
+          <DraftHeader
+            entry={entry}
+            lineup={lineup}
+            defaultLineup={context.defaultLineup}
+            isPassed={draft.isPassed}
+            onUpdateDraft={updateDraft}
+            onDeleteRound={submission.deleteRound}
+          />
+          <ScrollContent isDense>
+            {notice !== undefined && <Banner message={notice} />}
+            {draft.isPassed ? (
+              <PassedNotice entry={entry} rules={context.rules} onUpdateDraft={updateDraft} />
+            ) : (
+              <ContractSteps
+                draft={draft}
+                lineup={lineup}
+                context={context}
+                getPlayer={entry.getPlayer}
+                onUpdateDraft={updateDraft}
+                onOpenBonuses={() => setShowsBonuses(true)}
+              />
+            )}
+          </ScrollContent>
+        </>
+      )}
+      <DraftFooter
+        entry={entry}
+        lineup={lineup}
+        preview={preview}
+        submission={submission}
+        showsDetails={showsBonuses}
+        onToggleDetails={() => setShowsBonuses(!showsBonuses)}
+      />
+      {submission.discardSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,117 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorBanner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { fitFontSize, useContentWidth } from '@/components/font-fitting';
+import { Box, FITTED_TEXT_PROPS, Text } from '@/components/primitives';
+import { ScoreText } from '@/components/score-text';
+import { Footer } from '@/components/screen';
+import { useAnnouncement } from '@/components/use-announcement';
+import type { Player } from '@/domain/player';
+import type { Result } from '@/domain/result';
+import type { Deltas, RoundInput } from '@/domain/round';
+import { type DisplayableError, getErrorMessage } from '@/i18n/error-message';
+import { formatScore, NO_VALUE } from '@/i18n/formatters';
+import { SPACING, type ThemeColor } from '@/theme/theme';
+
+import type { RoundSubmission } from './use-round-submission';
+
+export interface RoundPreview {
+  round: RoundInput;
+  deltas: Deltas;
+  summary: string;
+  summaryColor?: ThemeColor;
+  hint?: string;
+}
+
+function DeltaColumns({ players, deltas }: { players: Player[]; deltas: Deltas }): ReactElement {
+  const columnWidth = (useContentWidth() - 2 * SPACING.l) / players.length;
+  const fontSize = fitFontSize([0, ...Object.values(deltas)].map(formatScore), columnWidth, {
+    min: 8,
+    max: 19,
+  });
+  return (
+    <Box flexDirection="row">
+      {players.map(({ id, name }) => {
+        const delta = deltas[id];
+        return (
+          <Box
+            key={id}
+            accessible
+            role="group"
+            aria-label={delta === undefined ? name : `${name} ${formatScore(delta)}`}
+            flex={1}
+            minHeight={38}
+            alignItems="center"
+          >
+            <Text variant="small" {...FITTED_TEXT_PROPS}>
+              {name}
+            </Text>
+            {delta === undefined ? (
+              <Text color="textMuted" {...FITTED_TEXT_PROPS}>
+                {NO_VALUE}
+              </Text>
+            ) : (
+              <ScoreText score={delta} fontSize={fontSize} />
+            )}
+          </Box>
+        );
+      })}
+    </Box>
+  );
+}
+
+interface SaveFooterProps {
+  players: Player[];
+  /** A failure turns Save off and is shown in place of the summary. */
+  preview: Result<RoundPreview, DisplayableError>;
+  submission: RoundSubmission;
+  /** Shown opposite the summary. */
+  accessory?: ReactNode;
+}
+
+export function SaveFooter({
+  players,
+  preview,
+  submission,
+  accessory,
+}: SaveFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const {
+    round,
+    deltas = {},
+    summary,
+    summaryColor = 'textMuted',
+    hint,
+  }: Partial<RoundPreview> = preview.ok
+    ? preview.value
+    : { summary: getErrorMessage(t, preview.error) };
+  useAnnouncement(round ? [summary, hint].join(' ') : null);
+  return (
+    <Footer variant="raised">
+      <Box>
+        <Box minHeight={28} flexDirection="row" alignItems="center" gap="s">
+          <Box flex={1}>
+            <Text role="status" variant="label" color={summaryColor} maxFontSizeMultiplier={1.4}>
+              {summary}
+            </Text>
+          </Box>
+          {accessory}
+        </Box>
+        {hint !== undefined && (
+          <Text variant="small" color="highlightText" marginBottom="xs" maxFontSizeMultiplier={1.4}>
+            {hint}
+          </Text>
+        )}
+        <DeltaColumns players={players} deltas={deltas} />
+      </Box>
+      <ErrorBanner error={submission.writeError} />
+      <Button
+        label={t('common.save')}
+        isDisabled={!round}
+        onPress={() => round && submission.saveRound(round)}
+      />
+    </Footer>
+  );
+}

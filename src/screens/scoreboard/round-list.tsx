@@ -1,0 +1,87 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { useScreenNavigation } from '@/components/use-screen-navigation';
+import { type Game, getRoundRules } from '@/domain/game';
+import type { RoundId } from '@/domain/round';
+import { settingsAtom } from '@/state/settings';
+import { SPACING } from '@/theme/theme';
+
+import { RoundRow } from './round-row';
+import { buildScoreboardRows, type ScoreboardRow } from './scoreboard-rows';
+import { SubtotalRow } from './subtotal-row';
+import type { Table } from './use-table';
+
+/**
+ * The list is inverted so that scroll offset 0 is the last round: opening a long game mounts and
+ * measures only the rows on screen.
+ */
+export function RoundList({ game, table }: { game: Game; table: Table }): ReactElement {
+  const { pushRoute } = useScreenNavigation();
+  const { scoreboardMode } = useAtomValue(settingsAtom);
+  const { roundId: linkedRoundId } = useLocalSearchParams<{ roundId?: RoundId }>();
+  const listRef = useRef<FlatList<ScoreboardRow>>(null);
+  const [isMeasured, setIsMeasured] = useState(false);
+  const [initialRounds] = useState(game.rounds);
+
+  const gameId = game.id;
+  const { rowHeight } = table.layout;
+  const rows = buildScoreboardRows(game, scoreboardMode).reverse();
+  const lastRoundId = game.rounds.at(-1)?.id;
+  const hasNewRound = game.rounds.length > initialRounds.length;
+  const highlightedRoundId = hasNewRound ? lastRoundId : (linkedRoundId ?? lastRoundId);
+  const highlightedIndex = Math.max(
+    0,
+    rows.findIndex((row) => row.key === highlightedRoundId),
+  );
+
+  useEffect(() => {
+    if (isMeasured) {
+      listRef.current?.scrollToIndex({
+        index: highlightedIndex,
+        viewPosition: 0.5,
+        animated: false,
+      });
+    }
+  }, [isMeasured, highlightedIndex, highlightedRoundId]);
+
+  const openRound = (roundId: RoundId): void =>
+    pushRoute(`/game/${gameId}/round?mode=edit&roundId=${roundId}`);
+
+  const renderRow = ({ item: row }: { item: ScoreboardRow }): ReactElement =>
+    row.kind === 'subtotal' ? (
+      <SubtotalRow timestamp={row.timestamp} scores={row.scores} table={table} />
+    ) : (
+      <RoundRow
+        round={row.round}
+        roundNumber={row.roundNumber}
+        scores={row.scores}
+        rules={getRoundRules(game, row.round)}
+        table={table}
+        isHighlighted={row.key === highlightedRoundId}
+        isNew={hasNewRound && row.key === lastRoundId}
+        onPress={openRound}
+      />
+    );
+
+  return (
+    <FlatList
+      ref={listRef}
+      inverted
+      data={rows}
+      renderItem={renderRow}
+      getItemLayout={(_rows, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
+      initialNumToRender={13}
+      windowSize={5}
+      onLayout={() => setIsMeasured(true)}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // In an inverted list, the end of the content is the top of the screen.
+  content: { flexGrow: 1, justifyContent: 'flex-end', paddingBottom: SPACING.xs },
+});

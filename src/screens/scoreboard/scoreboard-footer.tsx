@@ -1,0 +1,79 @@
+import { useAtomValue, useSetAtom } from 'jotai';
+import Flag from 'lucide-react-native/icons/flag';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/button';
+import { Box } from '@/components/primitives';
+import { Footer } from '@/components/screen';
+import { useToast } from '@/components/toast';
+import { useScreenNavigation } from '@/components/use-screen-navigation';
+import type { Game } from '@/domain/game';
+import { getEndConditionProgress } from '@/domain/game-details';
+import type { GetPlayer } from '@/domain/player-initials';
+import { getHasDraftAtom } from '@/state/drafts';
+import { updateGameAtom } from '@/state/game-actions';
+
+import { EndConditionStatus } from './end-condition-status';
+import { FinishGameSheet } from './finish-game-sheet';
+import { NextRoundStatus } from './next-round-status';
+
+export function ScoreboardFooter({
+  game,
+  getPlayer,
+}: {
+  game: Game;
+  getPlayer: GetPlayer;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { handleResult } = useToast();
+  const { pushRoute } = useScreenNavigation();
+  const updateGame = useSetAtom(updateGameAtom);
+  const hasDraft = useAtomValue(getHasDraftAtom(game.id));
+  const [isFinishing, setIsFinishing] = useState(false);
+  const progress = game.status === 'inProgress' ? getEndConditionProgress(game) : null;
+  return (
+    <Footer>
+      {progress && <EndConditionStatus progress={progress} />}
+      <NextRoundStatus game={game} getPlayer={getPlayer} />
+      {game.status === 'finished' ? (
+        <Box flexDirection="row" gap="s">
+          <Button
+            label={t('scoreboard.resumeGame')}
+            icon={Play}
+            variant="secondary"
+            onPress={() => handleResult(updateGame({ ...game, status: 'inProgress' }))}
+          />
+          <Button
+            label={t('home.results')}
+            icon={Trophy}
+            flexGrow={1}
+            onPress={() => pushRoute(`/game/${game.id}/summary`)}
+          />
+        </Box>
+      ) : (
+        <Box flexDirection="row" gap="s">
+          <Button
+            label={t('scoreboard.finish')}
+            icon={Flag}
+            variant={progress?.isReached ? 'highlight' : 'secondary'}
+            onPress={() => setIsFinishing(true)}
+          />
+          <Button
+            label={t(hasDraft ? 'scoreboard.continueRound' : 'scoreboard.newRound')}
+            icon={hasDraft ? Pencil : Plus}
+            flexGrow={1}
+            onPress={() => pushRoute(`/game/${game.id}/round`)}
+          />
+        </Box>
+      )}
+      {isFinishing && (
+        <FinishGameSheet game={game} hasDraft={hasDraft} onClose={() => setIsFinishing(false)} />
+      )}
+    </Footer>
+  );
+}

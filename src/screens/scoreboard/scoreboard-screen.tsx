@@ -1,0 +1,92 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { IconButton } from '@/components/icon-button';
+import { Box, CONTENT_WIDTH_STYLE } from '@/components/primitives';
+import { FeltHeader, Screen } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
+import { useScreenNavigation } from '@/components/use-screen-navigation';
+import type { GameId } from '@/domain/game';
+import { useFormatters } from '@/i18n/formatters';
+
+import { type GameProps, GameRoute } from '../shared/game-route';
+import { EmptyScoreboard } from './empty-scoreboard';
+import { PlayerHeaders } from './player-headers';
+import { RoundList } from './round-list';
+import { ScoreboardFooter } from './scoreboard-footer';
+import { ScoreboardMenu } from './scoreboard-menu';
+import { useTable } from './use-table';
+
+interface TitleBarProps {
+  gameId: GameId;
+  title: string;
+  onOpenMenu: () => void;
+}
+
+function TitleBar({ gameId, title, onOpenMenu }: TitleBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { pushRoute } = useScreenNavigation();
+  return (
+    <ScreenHeader title={title} isOnFelt>
+      <IconButton
+        icon={Users}
+        label={t('seating.manageTitle')}
+        color="onHeader"
+        onPress={() => pushRoute(`/game/${gameId}/players`)}
+      />
+      <IconButton
+        icon={Ellipsis}
+        label={t('common.moreActions')}
+        color="onHeader"
+        onPress={onOpenMenu}
+      />
+    </ScreenHeader>
+  );
+}
+
+function Scoreboard({ game }: GameProps): ReactElement {
+  const { formatGameName } = useFormatters();
+  const table = useTable(game.seats);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  // Deactivation rejects on Android once the activity is destroyed.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const { headerHeight, scrollsSideways, tableWidth } = table.layout;
+  return (
+    <Screen variant="felt">
+      <FeltHeader>
+        <TitleBar
+          gameId={game.id}
+          title={formatGameName(game)}
+          onOpenMenu={() => setIsMenuOpen(true)}
+        />
+        <Box height={headerHeight} />
+      </FeltHeader>
+      {/* The player headers overlap the felt, and scroll sideways with their columns. */}
+      <ScrollView
+        horizontal
+        scrollEnabled={scrollsSideways}
+        bounces={false}
+        style={[CONTENT_WIDTH_STYLE, { flex: 1, marginTop: -headerHeight }]}
+      >
+        <Box width={tableWidth}>
+          <PlayerHeaders game={game} table={table} />
+          {game.rounds.length > 0 ? (
+            <RoundList game={game} table={table} />
+          ) : (
+            <EmptyScoreboard status={game.status} />
+          )}
+        </Box>
+      </ScrollView>
+      <ScoreboardFooter game={game} getPlayer={table.getPlayer} />
+      {isMenuOpen && <ScoreboardMenu game={game} onClose={() => setIsMenuOpen(false)} />}
+    </Screen>
+  );
+}
+
+export function ScoreboardScreen(): ReactElement {
+  return <GameRoute component={Scoreboard} />;
+}

@@ -1,0 +1,89 @@
+import { useAtomValue, useSetAtom } from 'jotai';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import { Button } from '@/components/button';
+import { playSelectionHaptic } from '@/components/haptics';
+import { Box, Text } from '@/components/primitives';
+import { Sheet } from '@/components/sheet';
+import { pickLeastUsedColor, type Player } from '@/domain/player';
+import { createPlayerAtom, type SavePlayerError } from '@/state/player-actions';
+import { playersAtom } from '@/state/players';
+
+import { PlayerNameField } from './player-name-field';
+
+interface NewPlayerSheetProps {
+  caption?: string;
+  onCreated: (player: Player) => void;
+  onClose: () => void;
+}
+
+/** Stays open after each name, so that a whole table can be typed in one go. */
+export function NewPlayerSheet({ caption, onCreated, onClose }: NewPlayerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const players = useAtomValue(playersAtom);
+  const createPlayer = useSetAtom(createPlayerAtom);
+  const inputRef = useRef<TextInput>(null);
+  const [name, setName] = useState('');
+  const [error, setError] = useState<SavePlayerError | null>(null);
+  const hasName = name.trim() !== '';
+
+  const changeName = (newName: string): void => {
+    setName(newName);
+    setError(null);
+  };
+  const acceptPlayer = (player: Player): void => {
+    playSelectionHaptic();
+    inputRef.current?.clear();
+    changeName('');
+    onCreated(player);
+  };
+  const submitName = (): boolean => {
+    const result = createPlayer({ name, color: pickLeastUsedColor(players) });
+    if (result.ok) {
+      acceptPlayer(result.value);
+    } else {
+      setError(result.error);
+    }
+    return result.ok;
+  };
+  const submitAndClose = (): void => {
+    if (!hasName || submitName()) {
+      onClose();
+    }
+  };
+
+  return (
+    <Sheet
+      title={t('players.newPlayer')}
+      hasUnsavedChanges={hasName}
+      onClose={onClose}
+      footer={
+        <Box flexDirection="row" gap="s">
+          <Button
+            label={t('common.done')}
+            variant="secondary"
+            flexGrow={1}
+            onPress={submitAndClose}
+          />
+          <Button label={t('players.add')} icon={Plus} flexGrow={2} onPress={submitName} />
+        </Box>
+      }
+    >
+      <PlayerNameField
+        ref={inputRef}
+        error={error}
+        onChangeName={changeName}
+        onSubmit={submitName}
+        onRestored={acceptPlayer}
+      />
+      {caption !== undefined && (
+        <Text variant="caption" paddingLeft="xs">
+          {caption}
+        </Text>
+      )}
+    </Sheet>
+  );
+}

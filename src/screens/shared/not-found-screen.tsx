@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { Screen, ScrollContent } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
+import { useScreenNavigation } from '@/components/use-screen-navigation';
+
+interface NotFoundScreenProps {
+  reason?: 'unknownRoute' | 'missingGame' | 'missingRound';
+}
+
+export function NotFoundScreen({ reason = 'unknownRoute' }: NotFoundScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { resetToHome } = useScreenNavigation();
+  return (
+    <Screen>
+      <ScreenHeader />
+      <ScrollContent>
+        <EmptyState title={t(`failure.${reason}.title`)} message={t(`failure.${reason}.message`)}>
+          <Button label={t('failure.goHome')} onPress={resetToHome} />
+        </EmptyState>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import { useAtomValue } from 'jotai';
+
+import type { PlayerId } from '@/domain/player';
+import { createPlayerLookup, type GetPlayer } from '@/domain/player-initials';
+import { playerByIdAtom } from '@/state/players';
+
+export function usePlayerLookup(seats: readonly { playerId: PlayerId }[]): GetPlayer {
+  const profileById = useAtomValue(playerByIdAtom);
+  return createPlayerLookup(seats, profileById);
+}

@@ -1,0 +1,93 @@
+import { atom } from 'jotai';
+
+import { writeDraft } from '@/database/draft-queries';
+import { deleteGame, writeGame } from '@/database/game-queries';
+import type { Game, GameId } from '@/domain/game';
+import { createFailure, createSuccess } from '@/domain/result';
+import type { RoundDraft } from '@/domain/round-draft';
+
+import { type ActionResult, commitAtom, type UndoableAction, undoSnapshotAtom } from './commit';
+import { getDraftAtom, markDraftStoredAtom } from './drafts';
+import { getGameAtom, lastGameWriteAtom } from './games';
+
+export interface GameNotFoundError {
+  kind: 'gameNotFound';
+}
+
+interface GameUpdateOptions {
+  /** Offers Undo under this name. */
+  undoableAction?: UndoableAction;
+  /** Written in the same transaction. `null` deletes the draft; `undefined` leaves it. */
+  draft?: RoundDraft | null;
+}
+
+/** Inserts `game`, or writes its differences from the stored game. */
+export const commitGameAtom = atom(
+  null,
+  (get, set, game: Game, draft?: RoundDraft | null): ActionResult => {
+    const storedGame = get(getGameAtom(game.id));
+    const result = set(commitAtom, (database) => {
+      writeGame(database, storedGame, game);
+      if (draft !== undefined) {
+        writeDraft(database, game.id, draft);
+      }
+    });
+    if (result.ok) {
+      set(lastGameWriteAtom, { game });
+      if (draft !== undefined) {
+        set(markDraftStoredAtom, game.id, draft);
+      }
+    }
+    return result;
+  },
+);
+
+/** Stores the result of a domain transition of an existing game. */
+export const updateGameAtom = atom(
+  null,
+  (
+    get,
+    set,
+    game: Game,
+    options: GameUpdateOptions = {},
+  ): ActionResult<void, GameNotFoundError> => {
+    const storedGame = get(getGameAtom(game.id));
+    if (!storedGame) {
+      return createFailure({ kind: 'gameNotFound' });
+    }
+    const now = Date.now();
+    const result = set(commitGameAtom, { ...game, updatedAt: now }, options.draft);
+    if (result.ok && options.undoableAction) {
+      set(undoSnapshotAtom, { action: options.undoableAction, game: storedGame, createdAt: now });
+    }
+    return result;
+  },
+);
+
+export const deleteGameAtom = atom(
+  null,
+  (get, set, gameId: GameId): ActionResult<void, GameNotFoundError> => {
+    const game = get(getGameAtom(gameId));
+    if (!game) {
+      return createFailure({ kind: 'gameNotFound' });
+    }
+    const draft = get(getDraftAtom(gameId));
+    const result = set(commitAtom, (database) => deleteGame(database, gameId));
+    if (result.ok) {
+      set(lastGameWriteAtom, { game: null });
+      set(markDraftStoredAtom, gameId, null);
+      set(undoSnapshotAtom, {
+        action: { kind: 'gameDeleted' },
+        game,
+        draft,
+        createdAt: Date.now(),
+      });
+    }
+    return result;
+  },
+);
+
+export const restoreGameSnapshotAtom = atom(null, (get, set): ActionResult => {
+  const snapshot = get(undoSnapshotAtom);
+  return snapshot ? set(commitGameAtom, snapshot.game, snapshot.draft) : createSuccess(undefined);
+});

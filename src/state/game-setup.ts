@@ -1,0 +1,73 @@
+import { randomUUID } from 'expo-crypto';
+import { atom } from 'jotai';
+
+import {
+  createGame,
+  type Game,
+  type GameId,
+  type GameSetup,
+  getCurrentRules,
+  type PlayerCountError,
+} from '@/domain/game';
+import { createSuccess } from '@/domain/result';
+import { getActivePlayerIds } from '@/domain/seating';
+
+import type { ActionResult } from './commit';
+import { commitGameAtom } from './game-actions';
+import { playerByIdAtom } from './players';
+import { settingsAtom } from './settings';
+
+type StartGameResult = ActionResult<GameId, PlayerCountError>;
+
+/** The fields that the user has set. They outlive the screen, so going back loses none. */
+const setupOverridesAtom = atom<Partial<GameSetup>>({});
+
+export const gameSetupAtom = atom(
+  (get): GameSetup => {
+    const overrides = get(setupOverridesAtom);
+    // A profile can be deleted or merged between two visits to the screen.
+    const playerIds = (overrides.playerIds ?? []).filter(
+      (playerId) => playerId in get(playerByIdAtom),
+    );
+    return {
+      title: null,
+      endCondition: null,
+      rules: get(settingsAtom).defaultRules,
+      ...overrides,
+      playerIds,
+      dealerPlayerId:
+        playerIds.find((playerId) => playerId === overrides.dealerPlayerId) ?? playerIds[0] ?? null,
+    };
+  },
+  (_get, set, changes: Partial<GameSetup>): void => {
+    set(setupOverridesAtom, (overrides) => ({ ...overrides, ...changes }));
+  },
+);
+
+const createGameAtom = atom(null, (_get, set, setup: GameSetup): StartGameResult => {
+  const game = createGame(setup, randomUUID(), Date.now());
+  if (!game.ok) {
+    return game;
+  }
+  const result = set(commitGameAtom, game.value);
+  return result.ok ? createSuccess(game.value.id) : result;
+});
+
+export const startGameAtom = atom(null, (get, set): StartGameResult => {
+  const result = set(createGameAtom, get(gameSetupAtom));
+  if (result.ok) {
+    set(setupOverridesAtom, {});
+  }
+  return result;
+});
+
+/** Starts a game with the active players and current rules of `game`, and its next dealer. */
+export const startRematchAtom = atom(null, (_get, set, game: Game): StartGameResult =>
+  set(createGameAtom, {
+    title: null,
+    endCondition: game.endCondition,
+    playerIds: getActivePlayerIds(game.seats),
+    dealerPlayerId: game.dealerPlayerId,
+    rules: getCurrentRules(game),
+  }),
+);
