@@ -7,6 +7,8 @@ import { Platform } from 'react-native';
 import { AppRoot } from '@/app-root';
 import type { Services } from '@/services/services';
 
+import { createFakePurchaseService } from './fake-purchase-service';
+
 // The imports are dynamic because several native modules throw when a browser evaluates them.
 async function loadServices(): Promise<Services> {
   if (Platform.OS === 'web') {
@@ -14,7 +16,7 @@ async function loadServices(): Promise<Services> {
     return createPreviewServices();
   }
   const { deviceServices } = await import('@/platform/device-services');
-  return deviceServices;
+  return { ...deviceServices, purchase: createFakePurchaseService() };
 }
 
 function DevelopmentApp(): ReactElement | null {

@@ -18,6 +18,8 @@ interface RenderOptions extends Partial<Fixture> {
   url?: string;
   /** Replaces the database that the fixture fields would seed. */
   database?: TestDatabase;
+  /** A scenario of `createFakePurchaseService`. `owned` unlocks Premium. */
+  store?: string;
   services?: Partial<Services>;
   window?: { width?: number; height?: number; fontScale?: number };
 }
@@ -26,7 +28,7 @@ interface RenderOptions extends Partial<Fixture> {
 export async function renderApp({ url = '/', ...options }: RenderOptions = {}) {
   jest.useRealTimers();
   const database = options.database ?? (await createTestDatabase(options));
-  const services = { ...createTestServices(database), ...options.services };
+  const services = { ...createTestServices(database, options.store), ...options.services };
   installDeviceEventMocks();
   Dimensions.set({
     window: { width: 390, height: 844, scale: 3, fontScale: 1, ...options.window },

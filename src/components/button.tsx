@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADII, SPACING, type ThemeColor, useAppTheme } from '@/theme/theme';
 
 import { Icon } from './icon';
 import { Text } from './primitives';
+import { Spinner } from './spinner';
 import { Touchable } from './touchable';
 
 const VARIANT_COLORS = {
@@ -55,7 +56,7 @@ export function Button({
         { backgroundColor: colors[background], flexGrow },
       ]}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {isBusy && <Spinner color={foreground} />}
       {icon && !isBusy && <Icon icon={icon} color={foreground} size={isCompact ? 16 : 20} />}
       <Text
         variant={isCompact ? 'label' : 'bodyStrong'}

@@ -16,7 +16,7 @@ export interface Choice<Value> extends Pick<
   value: Value;
 }
 
-interface ChoiceListProps<Value> {
+export interface ChoiceListProps<Value> {
   choices: Choice<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;

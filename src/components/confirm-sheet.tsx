@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Button } from './button';
 import { Text } from './primitives';
@@ -27,6 +28,7 @@ export function ConfirmSheet({
   children,
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Sheet
       title={title}

@@ -13,6 +13,7 @@ export interface ListRowProps {
   leading?: ReactNode;
   value?: string;
   trailing?: ReactNode;
+  hasStrongTitle?: boolean;
   isDestructive?: boolean;
 }
 
@@ -23,6 +24,7 @@ export function ListRow({
   leading,
   value,
   trailing,
+  hasStrongTitle,
   isDestructive,
 }: ListRowProps): ReactElement {
   return (
@@ -56,7 +58,12 @@ export function ListRow({
         columnGap="s"
       >
         <Box flexShrink={1} gap="xxs">
-          <Text color={isDestructive ? 'negative' : 'text'}>{title}</Text>
+          <Text
+            variant={hasStrongTitle ? 'bodyStrong' : undefined}
+            color={isDestructive ? 'negative' : 'text'}
+          >
+            {title}
+          </Text>
           {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
         </Box>
         {value !== undefined && (
@@ -73,17 +80,19 @@ export function ListRow({
 interface ButtonRowProps extends ListRowProps {
   onPress: () => void;
   hasChevron?: boolean;
+  accessibilityLabel?: string;
 }
 
 export function ButtonRow({
   onPress,
   hasChevron = true,
+  accessibilityLabel,
   trailing,
   ...rowProps
 }: ButtonRowProps): ReactElement {
   const label = [rowProps.title, rowProps.value, rowProps.subtitle].filter(Boolean).join(', ');
   return (
-    <Touchable aria-label={label} onPress={() => onPress()}>
+    <Touchable aria-label={accessibilityLabel ?? label} onPress={() => onPress()}>
       <ListRow
         {...rowProps}
         trailing={

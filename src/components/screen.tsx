@@ -63,18 +63,25 @@ interface ScrollContentProps extends ContainerProps {
   feltContent?: ReactNode;
   /** Tighter spacing, for a form that must fit one screen. */
   isDense?: boolean;
+  /** Adds the bottom inset, on a screen with neither a footer nor a tab bar. */
+  reachesBottomEdge?: boolean;
 }
 
 export function ScrollContent({
   feltContent,
   isDense,
+  reachesBottomEdge,
   children,
 }: ScrollContentProps): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
     <ScrollView
       bounces={!feltContent}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.scrollContainer}
+      contentContainerStyle={[
+        styles.scrollContainer,
+        reachesBottomEdge && { paddingBottom: insets.bottom },
+      ]}
       tabIndex={0}
     >
       {feltContent && (

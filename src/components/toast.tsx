@@ -8,17 +8,18 @@ import type { Result } from '@/domain/result';
 import type { DisplayableError } from '@/i18n/error-message';
 import { RADII, SPACING } from '@/theme/theme';
 
-import { Banner, ErrorBanner } from './banner';
+import { Banner, type BannerProps, ErrorBanner } from './banner';
 import { Entrance } from './entrance';
 import { playSuccessHaptic } from './haptics';
 import { Box, CONTENT_WIDTH_STYLE } from './primitives';
 
 const TOAST_DURATION_MS = 5000;
 
-const toastAtom = atom<{ error: DisplayableError } | { successMessage: string } | null>(null);
+const toastAtom = atom<{ error: DisplayableError } | BannerProps | null>(null);
 
 interface ToastControls {
   showSuccess: (message: string) => void;
+  showNotice: (message: string) => void;
   /** Shows the error of a failed `result`, and calls `onSuccess` with the value of any other. */
   handleResult: <Value>(
     result: Result<Value, DisplayableError>,
@@ -29,10 +30,11 @@ interface ToastControls {
 export function useToast(): ToastControls {
   const setToast = useSetAtom(toastAtom);
   return {
-    showSuccess: (successMessage) => {
+    showSuccess: (message) => {
       playSuccessHaptic();
-      setToast({ successMessage });
+      setToast({ message, tone: 'positive', icon: CircleCheck });
     },
+    showNotice: (message) => setToast({ message }),
     handleResult: (result, onSuccess) => {
       setToast(result.ok ? null : { error: result.error });
       if (result.ok) {
@@ -54,11 +56,7 @@ export function Toast(): ReactElement | null {
     toast && (
       <Entrance fromOffsetY={-16} style={[styles.position, { top: insets.top + SPACING.s }]}>
         <Box style={[CONTENT_WIDTH_STYLE, styles.shadow]}>
-          {'error' in toast ? (
-            <ErrorBanner error={toast.error} />
-          ) : (
-            <Banner tone="positive" icon={CircleCheck} message={toast.successMessage} />
-          )}
+          {'error' in toast ? <ErrorBanner error={toast.error} /> : <Banner {...toast} />}
         </Box>
       </Entrance>
     )

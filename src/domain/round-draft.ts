@@ -88,7 +88,10 @@ export function isDraftEmpty(draft: RoundDraft): boolean {
   );
 }
 
-export function getSelectableContracts({ rules, recordedContract }: DraftContext): Contract[] {
+export function getSelectableContracts({
+  rules,
+  recordedContract,
+}: Omit<DraftContext, 'defaultLineup'>): Contract[] {
   return CONTRACTS.filter(
     (contract) =>
       contract !== 'pousse' || rules.pousseContractEnabled || contract === recordedContract,

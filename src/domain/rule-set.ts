@@ -64,3 +64,11 @@ export const DEFAULT_RULE_SET: RuleSet = {
   scoringMethod: 'multiplier',
   contractValues: { petite: 10, pousse: 20, garde: 40, gardeSans: 80, gardeContre: 160 },
 };
+
+/** The dotted path of each value that is out of range, such as `multipliers.garde`. */
+export function listInvalidRulePaths(rules: RuleSet): string[] {
+  const schemaOutput = ruleSetSchema(rules);
+  return schemaOutput instanceof type.errors
+    ? schemaOutput.issues.map((issue) => issue.path.join('.'))
+    : [];
+}

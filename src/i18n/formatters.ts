@@ -51,7 +51,8 @@ export const getFormatters = memoize((locale: string): Formatters => {
   const formatDate = (timestamp: number, style: DateStyle): string =>
     getDateFormat(style).format(timestamp);
   return {
-    formatNumber: (value) => numberFormat.format(value).replace('-', MINUS_SIGN),
+    formatNumber: (value) =>
+      Number.isNaN(value) ? NO_VALUE : numberFormat.format(value).replace('-', MINUS_SIGN),
     formatPercentage: (ratio) => percentageFormat.format(ratio),
     formatDate,
     formatGameName: ({ title, createdAt }) => {

@@ -5,9 +5,13 @@ import { errors } from './errors';
 import { failure } from './failure';
 import { home } from './home';
 import { players } from './players';
+import { premium } from './premium';
+import { reference } from './reference';
 import { roundEntry } from './round-entry';
+import { rules } from './rules';
 import { scoreboard } from './scoreboard';
 import { seating } from './seating';
+import { settings } from './settings';
 import { tarot } from './tarot';
 
 const MESSAGE_GROUPS = {
@@ -16,9 +20,13 @@ const MESSAGE_GROUPS = {
   failure,
   home,
   players,
+  premium,
+  reference,
   roundEntry,
+  rules,
   scoreboard,
   seating,
+  settings,
   tarot,
 };
 

@@ -105,7 +105,7 @@ export const seating = defineMessages({
       removed: 'Quitte la partie',
     },
     replace: 'Remplacer un joueur',
-    replacePickTitle: 'Qui a été choisi par erreur ?',
+    replacePickTitle: 'Qui a été choisi par erreur ?',
     replaceHint: 'Si ce n’était pas la bonne personne',
     replaceTitle: 'Remplacer {{name}} par…',
     replaceMessage: 'Ce joueur reprend la place et tous ses scores, dans cette partie seulement.',

@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next';
-import { useAtomValue, useSetAtom } from 'jotai';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
@@ -9,11 +8,11 @@ import { Avatar } from '@/components/avatar';
 import { FeltBackground } from '@/components/felt-background';
 import { IconButton } from '@/components/icon-button';
 import { Box, FITTED_TEXT_PROPS, Text } from '@/components/primitives';
-import { useToast } from '@/components/toast';
 import { MAX_DEALT_PLAYER_COUNT, MIN_ACTIVE_PLAYER_COUNT } from '@/domain/limits';
 import type { PlayerId } from '@/domain/player';
 import type { PlayerWithInitials } from '@/domain/player-initials';
-import { settingsAtom, updateSettingsAtom } from '@/state/settings';
+
+import { useSettings } from '../shared/use-settings';
 
 const TABLE_WIDTH = 268;
 const TABLE_HEIGHT = 128;
@@ -56,9 +55,8 @@ export function TableDrawing({
   maxDealtPlayerCount,
 }: TableDrawingProps): ReactElement {
   const { t } = useTranslation();
-  const { handleResult } = useToast();
-  const { dealDirection } = useAtomValue(settingsAtom);
-  const updateSettings = useSetAtom(updateSettingsAtom);
+  const { settings, updateSettings } = useSettings();
+  const { dealDirection } = settings;
   const isClockwise = dealDirection === 'clockwise';
   return (
     <Box alignItems="center" paddingTop="xl" paddingBottom="l">
@@ -105,9 +103,7 @@ export function TableDrawing({
           color="textMuted"
           label={t(`seating.direction.${dealDirection}`)}
           onPress={() =>
-            handleResult(
-              updateSettings({ dealDirection: isClockwise ? 'counterclockwise' : 'clockwise' }),
-            )
+            updateSettings({ dealDirection: isClockwise ? 'counterclockwise' : 'clockwise' })
           }
         />
       </Box>

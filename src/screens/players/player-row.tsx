@@ -27,6 +27,7 @@ export function PlayerRow({ player, gameCount, onOpenMenu }: PlayerRowProps): Re
           leading={
             <Avatar player={player} size={40} status={player.archived ? 'dead' : 'active'} />
           }
+          hasStrongTitle
           hasChevron={false}
           onPress={onOpenMenu}
         />

@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import type { Services } from '@/services/services';
+import { effectiveThemeAtom } from '@/state/entitlement';
 import { settingsAtom } from '@/state/settings';
 import { startApp, type StartupResult } from '@/state/startup';
 import { FONT_SOURCES } from '@/theme/fonts';
@@ -21,8 +22,9 @@ interface AppProvidersProps {
 
 function StartedApp({ services, children }: AppProvidersProps): ReactElement {
   const settings = useAtomValue(settingsAtom);
+  const theme = useAtomValue(effectiveThemeAtom);
   return (
-    <AppearanceProvider settings={settings} appearance={services.appearance}>
+    <AppearanceProvider settings={{ ...settings, theme }} appearance={services.appearance}>
       <GestureHandlerRootView>
         <KeyboardProvider>{children}</KeyboardProvider>
       </GestureHandlerRootView>

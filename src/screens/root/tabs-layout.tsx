@@ -1,5 +1,6 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import House from 'lucide-react-native/icons/house';
+import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import { SPACING } from '@/theme/theme';
 const TABS = [
   { routeName: 'index', labelKey: 'home', icon: House },
   { routeName: 'players', labelKey: 'players', icon: Users },
+  { routeName: 'settings', labelKey: 'settings', icon: Settings },
 ] as const;
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {

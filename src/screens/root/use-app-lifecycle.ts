@@ -1,18 +1,29 @@
-import { useSetAtom } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { servicesAtom } from '@/state/dependencies';
 import { flushDraftsAtom } from '@/state/drafts';
+import { applyOwnershipAtom } from '@/state/entitlement';
 
+/** Refreshes the entitlement at launch and on foreground, and stores drafts on background. */
 export function useAppLifecycle(): void {
+  const store = useAtomValue(servicesAtom).purchase;
+  const applyOwnership = useSetAtom(applyOwnershipAtom);
   const flushDrafts = useSetAtom(flushDraftsAtom);
+
+  useEffect(() => store.subscribe(applyOwnership), [store, applyOwnership]);
+
   useEffect(() => {
+    void store.refreshOwnership();
     const subscription = AppState.addEventListener('change', (appState) => {
-      // The system can kill a background process before the debounce timer fires.
-      if (appState !== 'active') {
+      if (appState === 'active') {
+        void store.refreshOwnership();
+      } else {
+        // The system can kill a background process before the debounce timer fires.
         flushDrafts();
       }
     });
     return () => subscription.remove();
-  }, [flushDrafts]);
+  }, [store, flushDrafts]);
 }

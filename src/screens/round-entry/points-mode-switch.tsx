@@ -1,4 +1,3 @@
-import { useSetAtom } from 'jotai';
 import Diff from 'lucide-react-native/icons/diff';
 import Hash from 'lucide-react-native/icons/hash';
 import Spade from 'lucide-react-native/icons/spade';
@@ -9,11 +8,11 @@ import { StyleSheet } from 'react-native';
 import { ChoiceSheet } from '@/components/choice-list';
 import { Icon } from '@/components/icon';
 import { FITTED_TEXT_PROPS, Text } from '@/components/primitives';
-import { useToast } from '@/components/toast';
 import { Touchable } from '@/components/touchable';
 import { POINTS_MODES, type PointsMode } from '@/domain/settings';
-import { updateSettingsAtom } from '@/state/settings';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/theme';
+
+import { useSettings } from '../shared/use-settings';
 
 const MODE_ICONS = { points: Hash, margin: Diff, cards: Spade };
 
@@ -25,15 +24,14 @@ interface PointsModeSwitchProps {
 /** Changes the mode of this round, and stores it as the default for the next ones. */
 export function PointsModeSwitch({ mode, onChange }: PointsModeSwitchProps): ReactElement {
   const { t } = useTranslation();
-  const { handleResult } = useToast();
-  const updateSettings = useSetAtom(updateSettingsAtom);
+  const { updateSettings } = useSettings();
   const [isChoosing, setIsChoosing] = useState(false);
   const shortName = t(`roundEntry.modes.${mode}.short`);
 
   const selectMode = (pointsMode: PointsMode): void => {
     if (pointsMode !== mode) {
       onChange(pointsMode);
-      handleResult(updateSettings({ pointsMode }));
+      updateSettings({ pointsMode });
     }
   };
 

@@ -1,6 +1,8 @@
-import { useAtomValue, useSetAtom } from 'jotai';
+import { useSetAtom } from 'jotai';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Flag from 'lucide-react-native/icons/flag';
 import Gavel from 'lucide-react-native/icons/gavel';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Sigma from 'lucide-react-native/icons/sigma';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserPen from 'lucide-react-native/icons/user-pen';
@@ -13,9 +15,9 @@ import { useScreenNavigation } from '@/components/use-screen-navigation';
 import type { Game } from '@/domain/game';
 import { useFormatters } from '@/i18n/formatters';
 import { updateGameAtom } from '@/state/game-actions';
-import { settingsAtom, updateSettingsAtom } from '@/state/settings';
 
 import { GameDetailsSheet } from '../shared/game-details-sheet';
+import { useSettings } from '../shared/use-settings';
 import { ReplacePlayerSheet } from './replace-player-sheet';
 
 export function ScoreboardMenu({
@@ -29,8 +31,8 @@ export function ScoreboardMenu({
   const { formatGameName } = useFormatters();
   const { handleResult } = useToast();
   const { pushRoute } = useScreenNavigation();
-  const showsDeltas = useAtomValue(settingsAtom).scoreboardMode === 'deltas';
-  const updateSettings = useSetAtom(updateSettingsAtom);
+  const { settings, updateSettings } = useSettings();
+  const showsDeltas = settings.scoreboardMode === 'deltas';
   const updateGame = useSetAtom(updateGameAtom);
   const [openSheet, setOpenSheet] = useState<'menu' | 'details' | 'replacePlayer'>('menu');
 
@@ -43,14 +45,23 @@ export function ScoreboardMenu({
     {
       title: t(showsDeltas ? 'scoreboard.showRunningTotals' : 'scoreboard.showDeltas'),
       icon: Sigma,
-      onPress: () =>
-        handleResult(updateSettings({ scoreboardMode: showsDeltas ? 'runningTotals' : 'deltas' })),
+      onPress: () => updateSettings({ scoreboardMode: showsDeltas ? 'runningTotals' : 'deltas' }),
     },
     {
       title: t('scoreboard.addPenalty'),
       subtitle: t('scoreboard.penaltyHint'),
       icon: Gavel,
       onPress: () => pushRoute(`/game/${game.id}/round?mode=penalty`),
+    },
+    {
+      title: t('reference.title'),
+      icon: BookOpen,
+      onPress: () => pushRoute(`/game/${game.id}/reference`),
+    },
+    {
+      title: t('rules.gameRules'),
+      icon: ScrollText,
+      onPress: () => pushRoute(`/game/${game.id}/rules`),
     },
     {
       title: t('seating.details.title'),

@@ -1,0 +1,1 @@
+export { DefaultRulesScreen as default } from '@/screens/rules/default-rules-screen';

@@ -1,0 +1,1 @@
+export { GameReferenceScreen as default } from '@/screens/reference/reference-screen';

@@ -1,0 +1,1 @@
+export { NewGameRulesScreen as default } from '@/screens/rules/new-game-rules-screen';

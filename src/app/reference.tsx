@@ -1,0 +1,1 @@
+export { DefaultReferenceScreen as default } from '@/screens/reference/reference-screen';
