@@ -1,7 +1,7 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
-import type { Database, SqlValue, Statement } from 'sql.js';
+import type { BindParams, Database, SqlValue, Statement } from 'sql.js';
 
-function readRows<Row>(statement: Statement, parameters: SqlValue[], readRow: () => Row): Row[] {
+function readRows<Row>(statement: Statement, parameters: BindParams, readRow: () => Row): Row[] {
   const rows: Row[] = [];
   try {
     statement.bind(parameters);
@@ -40,7 +40,7 @@ export function createSqlJsConnection(
 
   const prepareStatement = (sql: string): object => {
     const statement = database.prepare(sql);
-    const executeStatement = (parameters: SqlValue[], readRow: () => unknown): object => {
+    const executeStatement = (parameters: BindParams, readRow: () => unknown): object => {
       onExecute?.(sql);
       const rows = readRows(statement, parameters, readRow);
       return {
@@ -50,9 +50,9 @@ export function createSqlJsConnection(
       };
     };
     return {
-      executeSync: (parameters: SqlValue[]) =>
+      executeSync: (parameters: BindParams) =>
         executeStatement(parameters, () => statement.getAsObject()),
-      executeForRawResultSync: (parameters: SqlValue[]) =>
+      executeForRawResultSync: (parameters: BindParams) =>
         executeStatement(parameters, () => statement.get()),
     };
   };

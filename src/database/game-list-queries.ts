@@ -1,4 +1,4 @@
-import { and, desc, eq, exists, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, exists, or, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 
 import type { Game } from '@/domain/game';
@@ -7,7 +7,7 @@ import type { PlayerTotal } from '@/domain/ranking';
 import type { Seat } from '@/domain/seating';
 
 import type { Database } from './database';
-import { defineQuery } from './prepared-query';
+import { defineQuery, isInJsonArray } from './prepared-query';
 import { gamePlayers, games, roundDeltas, rounds } from './schema';
 
 export interface GameListItem extends Pick<Game, 'id' | 'title' | 'status' | 'createdAt'> {
@@ -21,11 +21,6 @@ export interface GameListFilter {
   /** Also matches a game that seats one of these players. */
   playerIds: PlayerId[];
   limit: number;
-}
-
-/** Binding a list as one JSON array keeps the SQL text constant, so it is prepared once. */
-function isInJsonArray(column: SQLWrapper, placeholderName: string): SQL {
-  return sql`${column} IN (SELECT value FROM json_each(${sql.placeholder(placeholderName)}))`;
 }
 
 const getPageQuery = defineQuery((database) => {

@@ -1,4 +1,4 @@
-import { getTableColumns, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { getTableColumns, type Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { mapValues } from 'es-toolkit/object';
 
@@ -36,4 +36,9 @@ export function getExcludedColumns<Table extends SQLiteTable>(
     getTableColumns(table),
     (column) => sql`excluded.${sql.identifier(column.name)}`,
   );
+}
+
+/** Binding a list as one JSON array keeps the SQL text constant, so it is prepared once. */
+export function isInJsonArray(column: SQLWrapper, placeholderName: string): SQL {
+  return sql`${column} IN (SELECT value FROM json_each(${sql.placeholder(placeholderName)}))`;
 }

@@ -12,3 +12,11 @@ export const MAX_IMPORTED_DELTA = 9_999_999;
 export const MAX_PLAYER_NAME_LENGTH = 20;
 /** In code points. */
 export const MAX_GAME_TITLE_LENGTH = 40;
+
+/** After base64. A version 40 QR code holds 2,953 bytes at error correction level L. */
+export const MAX_GAME_CODE_BYTE_COUNT = 2900;
+export const MAX_INFLATED_CODE_BYTE_COUNT = 256 * 1024;
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+/** Applies to a CSV too. */
+export const MAX_GAME_FILE_MEGABYTES = 2;
+export const MAX_BACKUP_MEGABYTES = 25;

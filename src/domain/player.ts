@@ -2,7 +2,7 @@ import { countBy, minBy } from 'es-toolkit/array';
 
 import { MAX_PLAYER_NAME_LENGTH } from './limits';
 import { createFailure, createSuccess, type Result } from './result';
-import { countCodePoints, getCaseInsensitiveKey, normalizeText } from './text';
+import { countCodePoints, getCaseInsensitiveKey, normalizeText, truncateText } from './text';
 
 export type PlayerId = string;
 
@@ -68,4 +68,24 @@ export function validatePlayerName(
     return createFailure({ kind: 'duplicateName', name: duplicate.name });
   }
   return createSuccess(name);
+}
+
+/** Validates and normalises the names of players who arrive together from a code or a file. */
+export function validatePlayerNames<Named extends Pick<Player, 'name'>>(
+  players: readonly Named[],
+): Result<Named[], { kind: 'invalidImportedName' | 'repeatedImportedName'; name: string }> {
+  const nameKeys = new Set<string>();
+  const validPlayers: Named[] = [];
+  for (const player of players) {
+    const name = validatePlayerName(player.name, []);
+    if (!name.ok) {
+      return createFailure({ kind: 'invalidImportedName', name: truncateText(player.name) });
+    }
+    if (nameKeys.has(getCaseInsensitiveKey(name.value))) {
+      return createFailure({ kind: 'repeatedImportedName', name: name.value });
+    }
+    nameKeys.add(getCaseInsensitiveKey(name.value));
+    validPlayers.push({ ...player, name: name.value });
+  }
+  return createSuccess(validPlayers);
 }

@@ -40,13 +40,21 @@ export function calculateRunningTotals({ seats, rounds }: ScoredGame): Record<Pl
   return runningTotals;
 }
 
+/** Entries of `sortedEntries` with equal values of `key` share a rank. */
+export function assignRanks<Entry>(
+  sortedEntries: Entry[],
+  key: keyof Entry,
+): (Entry & { rank: number })[] {
+  return sortedEntries.map((entry) => ({
+    ...entry,
+    rank: sortedEntries.findIndex((other) => other[key] === entry[key]) + 1,
+  }));
+}
+
 /** Highest total first. Tied players keep the order of `totals`. */
 export function rankPlayers(totals: readonly PlayerTotal[]): RankedPlayer[] {
   const sortedTotals = [...totals].sort((first, second) => second.total - first.total);
-  return sortedTotals.map((entry) => ({
-    ...entry,
-    rank: sortedTotals.findIndex(({ total }) => total === entry.total) + 1,
-  }));
+  return assignRanks(sortedTotals, 'total');
 }
 
 /** Every player with the highest total. A game with no rounds has no leader. */

@@ -25,3 +25,10 @@ export function getResultError<Failure extends { kind: string }>(
 ): Failure | null {
   return result.ok ? null : result.error;
 }
+
+/** The values of all `results`, or the first failure among them. */
+export function collectResults<Value, Failure extends { kind: string }>(
+  results: readonly Result<Value, Failure>[],
+): Result<Value[], Failure> {
+  return results.find((result) => !result.ok) ?? createSuccess(results.map(unwrapResult));
+}

@@ -1,6 +1,7 @@
 import { MAX_DEALT_PLAYER_COUNT, MIN_DEALT_PLAYER_COUNT } from './limits';
 import type { PlayerId } from './player';
 
+// Game codes and files store indexes into these arrays: append new values, never reorder.
 export const CONTRACTS = ['petite', 'pousse', 'garde', 'gardeSans', 'gardeContre'] as const;
 export const OUDLER_COUNTS = [0, 1, 2, 3] as const;
 export const SIDES = ['attack', 'defense'] as const;

@@ -27,3 +27,13 @@ export function parseDecimalText(text: string): number | null {
   const asciiText = text.trim().replace('−', '-').replace(',', '.');
   return /^[+-]?\d+(\.\d*)?$/.test(asciiText) ? Number(asciiText) || 0 : null;
 }
+
+const MAX_QUOTED_TEXT_LENGTH = 30;
+
+/** Shortens text from a file, for quoting in an error message. */
+export function truncateText(text: string): string {
+  const codePoints = [...text];
+  return codePoints.length > MAX_QUOTED_TEXT_LENGTH
+    ? `${codePoints.slice(0, MAX_QUOTED_TEXT_LENGTH).join('')}…`
+    : text;
+}

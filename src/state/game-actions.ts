@@ -8,7 +8,7 @@ import type { RoundDraft } from '@/domain/round-draft';
 
 import { type ActionResult, commitAtom, type UndoableAction, undoSnapshotAtom } from './commit';
 import { getDraftAtom, markDraftStoredAtom } from './drafts';
-import { getGameAtom, lastGameWriteAtom } from './games';
+import { getGameAtom, invalidateGameQueriesAtom, lastGameWriteAtom } from './games';
 
 export interface GameNotFoundError {
   kind: 'gameNotFound';
@@ -74,7 +74,7 @@ export const deleteGameAtom = atom(
     const draft = get(getDraftAtom(gameId));
     const result = set(commitAtom, (database) => deleteGame(database, gameId));
     if (result.ok) {
-      set(lastGameWriteAtom, { game: null });
+      set(invalidateGameQueriesAtom);
       set(markDraftStoredAtom, gameId, null);
       set(undoSnapshotAtom, {
         action: { kind: 'gameDeleted' },

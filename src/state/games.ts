@@ -19,3 +19,7 @@ export const getGameAtom = memoize((gameId: GameId): Atom<Game | null> =>
     return game?.id === gameId ? game : selectGame(get(databaseAtom), gameId);
   }),
 );
+
+export const invalidateGameQueriesAtom = atom(null, (_get, set): void => {
+  set(lastGameWriteAtom, { game: null });
+});

@@ -17,7 +17,7 @@ import { createFailure, createSuccess, unwrapResult } from '@/domain/result';
 
 import { type ActionResult, commitAtom } from './commit';
 import { databaseAtom } from './dependencies';
-import { lastGameWriteAtom } from './games';
+import { invalidateGameQueriesAtom } from './games';
 import { playersAtom } from './players';
 
 export type SavePlayerError = PlayerNameError | WriteError;
@@ -87,7 +87,7 @@ export const mergePlayersAtom = atom(
       deletePlayer(database, sourceId);
     });
     if (result.ok) {
-      set(lastGameWriteAtom, { game: null });
+      set(invalidateGameQueriesAtom);
     }
     return result;
   },

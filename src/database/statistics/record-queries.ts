@@ -1,0 +1,29 @@
+import type { GameLengthRecord, RoundRecord } from '@/domain/statistics';
+
+import { defineStatisticsQuery, MATCHES_FILTER, type StatisticsQuery } from './statistics-query';
+
+/** At most one row. The earliest round wins a tie. */
+function defineRoundRecordQuery(
+  playerCondition: string,
+  deltaOrder: 'ASC' | 'DESC',
+): StatisticsQuery<RoundRecord> {
+  return defineStatisticsQuery(`
+    SELECT player_id AS playerId, game_id AS gameId, id AS roundId, contract, delta, created_at AS createdAt
+    FROM rounds JOIN round_deltas ON round_row_id = rounds.row_id
+    WHERE ${playerCondition} AND contract IS NOT NULL AND ${MATCHES_FILTER}
+    ORDER BY delta ${deltaOrder}, created_at, round_index LIMIT 1
+  `);
+}
+
+export const selectBestRoundOfPlayer = defineRoundRecordQuery('player_id = $playerId', 'DESC');
+export const selectWorstRoundOfPlayer = defineRoundRecordQuery('player_id = $playerId', 'ASC');
+export const selectBestRound = defineRoundRecordQuery('TRUE', 'DESC');
+export const selectWorstRound = defineRoundRecordQuery('TRUE', 'ASC');
+
+/** At most one row. */
+export const selectLongestGame = defineStatisticsQuery<GameLengthRecord>(`
+  SELECT game_id AS gameId, min(created_at) AS createdAt, count(*) AS roundCount
+  FROM rounds WHERE kind <> 'penalty' AND ${MATCHES_FILTER}
+  GROUP BY game_id
+  ORDER BY roundCount DESC, createdAt LIMIT 1
+`);

@@ -1,0 +1,40 @@
+import { parseDecimalText } from '@/domain/text';
+
+export const CSV_DETAIL_COLUMNS = [
+  'round',
+  'dealer',
+  'taker',
+  'contract',
+  'partner',
+  'oudlers',
+  'points',
+] as const;
+export type CsvDetailColumn = (typeof CSV_DETAIL_COLUMNS)[number];
+
+/**
+ * Text that a spreadsheet would evaluate as a formula, or convert to a number, date or boolean.
+ * Leading apostrophes are included so that escaping is reversible.
+ */
+const EVALUATED_TEXT_PATTERN = /^'*([=+\-@]|\d[\d .,:/%e-]*$|(true|false|vrai|faux)$)/i;
+const THOUSANDS_SPACE_PATTERN = /(\d)\s(?=\d{3})/g;
+/** "1,248" is 1248 in English and 1.248 in French. */
+const AMBIGUOUS_NUMBER_PATTERN = /[.,]\d{3}$/;
+
+export function escapeCsvName(name: string): string {
+  return EVALUATED_TEXT_PATTERN.test(name) ? `'${name}` : name;
+}
+
+export function unescapeCsvName(cell: string): string {
+  return cell.startsWith("'") && EVALUATED_TEXT_PATTERN.test(cell) ? cell.slice(1) : cell;
+}
+
+/** A lone dash or slash is how people mark a player who sat out. */
+export function isBlankCell(cell: string): boolean {
+  return /^[-–—/]?$/.test(cell);
+}
+
+export function parseNumberCell(cell: string): number | null {
+  return AMBIGUOUS_NUMBER_PATTERN.test(cell)
+    ? null
+    : parseDecimalText(cell.replace(THOUSANDS_SPACE_PATTERN, '$1'));
+}
