@@ -12,7 +12,7 @@ import { Box, Text } from './primitives';
 import { type Tone, TONE_COLORS } from './tone';
 import { useAnnouncement } from './use-announcement';
 
-export interface BannerProps {
+interface BannerProps {
   message: string;
   tone?: Tone;
   icon?: LucideIcon;

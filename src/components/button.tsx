@@ -17,7 +17,7 @@ const VARIANT_COLORS = {
   text: { background: 'transparent', foreground: 'accent' },
 } satisfies Record<string, { background: ThemeColor; foreground: ThemeColor }>;
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;

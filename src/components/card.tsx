@@ -2,7 +2,7 @@ import { Children, Fragment, isValidElement, type ReactElement, type ReactNode }
 
 import { Box, Text } from './primitives';
 
-const CARD_PROPS = {
+export const CARD_PROPS = {
   backgroundColor: 'surface',
   borderColor: 'border',
   borderWidth: 1,

@@ -76,7 +76,7 @@ export function TabHeader({
       <Text role="heading" variant="display" paddingLeft="xs" maxFontSizeMultiplier={1.3}>
         {title}
       </Text>
-      <Box flexShrink={1} flexDirection="row">
+      <Box flexShrink={1} flexDirection="row" gap="optionGap">
         {children}
       </Box>
     </Box>

@@ -1,6 +1,9 @@
+import type { ParseKeys } from 'i18next';
 import { atom, useAtom, useSetAtom } from 'jotai';
+import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,18 +11,21 @@ import type { Result } from '@/domain/result';
 import type { DisplayableError } from '@/i18n/error-message';
 import { RADII, SPACING } from '@/theme/theme';
 
-import { Banner, type BannerProps, ErrorBanner } from './banner';
+import { Banner, ErrorBanner } from './banner';
 import { Entrance } from './entrance';
 import { playSuccessHaptic } from './haptics';
 import { Box, CONTENT_WIDTH_STYLE } from './primitives';
+import type { Tone } from './tone';
 
 const TOAST_DURATION_MS = 5000;
 
-const toastAtom = atom<{ error: DisplayableError } | BannerProps | null>(null);
+const toastAtom = atom<
+  { error: DisplayableError } | { messageKey: ParseKeys; tone?: Tone; icon?: LucideIcon } | null
+>(null);
 
 interface ToastControls {
-  showSuccess: (message: string) => void;
-  showNotice: (message: string) => void;
+  showSuccess: (messageKey: ParseKeys) => void;
+  showNotice: (messageKey: ParseKeys) => void;
   /** Shows the error of a failed `result`, and calls `onSuccess` with the value of any other. */
   handleResult: <Value>(
     result: Result<Value, DisplayableError>,
@@ -30,11 +36,11 @@ interface ToastControls {
 export function useToast(): ToastControls {
   const setToast = useSetAtom(toastAtom);
   return {
-    showSuccess: (message) => {
+    showSuccess: (messageKey) => {
       playSuccessHaptic();
-      setToast({ message, tone: 'positive', icon: CircleCheck });
+      setToast({ messageKey, tone: 'positive', icon: CircleCheck });
     },
-    showNotice: (message) => setToast({ message }),
+    showNotice: (messageKey) => setToast({ messageKey }),
     handleResult: (result, onSuccess) => {
       setToast(result.ok ? null : { error: result.error });
       if (result.ok) {
@@ -46,6 +52,7 @@ export function useToast(): ToastControls {
 
 /** Each stack screen has one, since a native modal covers everything outside the stack. */
 export function Toast(): ReactElement | null {
+  const { t } = useTranslation();
   const [toast, setToast] = useAtom(toastAtom);
   const insets = useSafeAreaInsets();
   useEffect(() => {
@@ -56,7 +63,11 @@ export function Toast(): ReactElement | null {
     toast && (
       <Entrance fromOffsetY={-16} style={[styles.position, { top: insets.top + SPACING.s }]}>
         <Box style={[CONTENT_WIDTH_STYLE, styles.shadow]}>
-          {'error' in toast ? <ErrorBanner error={toast.error} /> : <Banner {...toast} />}
+          {'error' in toast ? (
+            <ErrorBanner error={toast.error} />
+          ) : (
+            <Banner {...toast} message={t(toast.messageKey)} />
+          )}
         </Box>
       </Entrance>
     )

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit/array';
 import type { TFunction } from 'i18next';
 
+import type { Game } from '@/domain/game';
 import type { PlayerId } from '@/domain/player';
 import type { Contract, RoundInput } from '@/domain/round';
 import type { RuleSet } from '@/domain/rule-set';
@@ -70,4 +71,9 @@ export function describeRound(
     round.takerId && t('tarot.takenBy', { name: getPlayer(round.takerId).name }),
     round.partnerId && t('tarot.withPartner', { name: getPlayer(round.partnerId).name }),
   ]).join(', ');
+}
+
+/** "5 players · 11 rounds" */
+export function describeGameSize(t: TFunction, { seats, rounds }: Game): string {
+  return `${t('common.playerCount', { count: seats.length })} · ${t('common.roundCount', { count: rounds.length })}`;
 }

@@ -15,7 +15,10 @@ type DateStyle = keyof typeof DATE_STYLES;
 export interface Formatters {
   /** At most one decimal, with a true minus: "40,5" in French. */
   formatNumber: (value: number) => string;
-  formatPercentage: (ratio: number) => string;
+  /** Like `formatNumber`, with a plus sign. */
+  formatAverageScore: (value: number) => string;
+  /** A percentage, or `NO_VALUE` when `sampleSize` is 0. */
+  formatRate: (count: number, sampleSize: number) => string;
   formatDate: (timestamp: number, style: DateStyle) => string;
   /** The game's title, or its date. */
   formatGameName: (game: { title: string | null; createdAt: number }) => string;
@@ -48,12 +51,15 @@ export const getFormatters = memoize((locale: string): Formatters => {
   const getDateFormat = memoize(
     (style: DateStyle) => new Intl.DateTimeFormat(locale, DATE_STYLES[style]),
   );
+  const formatNumber = (value: number): string =>
+    Number.isNaN(value) ? NO_VALUE : numberFormat.format(value).replace('-', MINUS_SIGN);
   const formatDate = (timestamp: number, style: DateStyle): string =>
     getDateFormat(style).format(timestamp);
   return {
-    formatNumber: (value) =>
-      Number.isNaN(value) ? NO_VALUE : numberFormat.format(value).replace('-', MINUS_SIGN),
-    formatPercentage: (ratio) => percentageFormat.format(ratio),
+    formatNumber,
+    formatAverageScore: (value) => (value > 0 ? '+' : '') + formatNumber(value),
+    formatRate: (count, sampleSize) =>
+      sampleSize === 0 ? NO_VALUE : percentageFormat.format(count / sampleSize),
     formatDate,
     formatGameName: ({ title, createdAt }) => {
       const isCurrentYear = new Date(createdAt).getFullYear() === new Date().getFullYear();

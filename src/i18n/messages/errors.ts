@@ -36,6 +36,34 @@ export const errors = defineMessages({
     pointsOutOfRange: 'Points go from 0 to {{limit}}.',
     wonMarginOutOfRange: 'This contract can be won by {{limit}} at most.',
     lostMarginOutOfRange: 'This contract can be lost by ½ to {{limit}}.',
+    shareFailed: 'That did not work. Check that the phone has free space and try again.',
+    exportTooLarge: 'The file would exceed the limit of {{limit}} MB.',
+    gameTooLargeForQr: 'Game too large for QR',
+    invalidGameCode: 'Not a valid game code',
+    noCodeInImage: 'No QR code was found in this picture.',
+    cameraUnavailable: 'The camera did not start. You can import a picture or a file instead.',
+    fileUnreadable: 'This file could not be opened.',
+    emptyFile: 'This file is empty.',
+    fileTooLarge: 'This file exceeds the limit of {{limit}} MB.',
+    fileNotUtf8:
+      'This file is not UTF-8 text. In your spreadsheet, choose Save As, then “CSV UTF-8”.',
+    unknownFile: 'This is not a Tarot game file, backup or CSV.',
+    fileTooNew: 'This file comes from a newer version of Tarot. Update the app to open it.',
+    damagedFile: 'This file is damaged or incomplete. Export it again.',
+    invalidImportedName: 'The name “{{name}}” must have 1 to 20 characters.',
+    repeatedImportedName: 'Two columns are called “{{name}}”. Rename one.',
+    csvHeaderMissing:
+      'No score table found. It needs a row with at least 3 player names, then one row of scores per round.',
+    csvInvalidScore:
+      'Row {{rowNumber}}: “{{value}}” is not a score. Write a whole number, with no thousands separator.',
+    csvUnknownPlayer: 'Row {{rowNumber}}: no column is called “{{value}}”.',
+    csvUnknownContract: 'Row {{rowNumber}}: “{{value}}” is not a contract.',
+    csvInvalidOudlers: 'Row {{rowNumber}}: oudlers go from 0 to 3, not “{{value}}”.',
+    csvInvalidPoints: 'Row {{rowNumber}}: points go from 0 to 91 in halves, not “{{value}}”.',
+    csvUnbalancedRow: 'Row {{rowNumber}}: the scores add up to {{sum}} instead of 0.',
+    csvInconsistentRow:
+      'Row {{rowNumber}}: the taker or partner has no score, or a score has more than 7 digits.',
+    csvWrongTotal: 'Row {{rowNumber}}: these totals do not match the rounds above.',
   },
   fr: {
     writeFailed: 'Enregistrement impossible. Rien n’a changé, réessayez.',
@@ -74,5 +102,36 @@ export const errors = defineMessages({
     pointsOutOfRange: 'Les points vont de 0 à {{limit}}.',
     wonMarginOutOfRange: 'Ce contrat se fait de {{limit}} au plus.',
     lostMarginOutOfRange: 'Ce contrat chute de ½ à {{limit}}.',
+    shareFailed:
+      'Cela n’a pas fonctionné. Vérifiez qu’il reste de la place sur le téléphone et réessayez.',
+    exportTooLarge: 'Le fichier dépasserait la limite de {{limit}} Mo.',
+    gameTooLargeForQr: 'Partie trop longue pour un code QR',
+    invalidGameCode: 'Ce code n’est pas celui d’une partie',
+    noCodeInImage: 'Aucun code QR dans cette image.',
+    cameraUnavailable: 'L’appareil photo ne démarre pas. Importez plutôt une image ou un fichier.',
+    fileUnreadable: 'Impossible d’ouvrir ce fichier.',
+    emptyFile: 'Ce fichier est vide.',
+    fileTooLarge: 'Ce fichier dépasse la limite de {{limit}} Mo.',
+    fileNotUtf8:
+      'Ce fichier n’est pas du texte UTF-8. Dans votre tableur, choisissez Enregistrer sous, puis « CSV UTF-8 ».',
+    unknownFile: 'Ce n’est ni une partie, ni une sauvegarde Tarot, ni un CSV.',
+    fileTooNew:
+      'Ce fichier vient d’une version plus récente de Tarot. Mettez l’application à jour.',
+    damagedFile: 'Ce fichier est abîmé ou incomplet. Exportez-le de nouveau.',
+    invalidImportedName: 'Le nom « {{name}} » doit compter de 1 à 20 caractères.',
+    repeatedImportedName: 'Deux colonnes s’appellent « {{name}} ». Renommez-en une.',
+    csvHeaderMissing:
+      'Aucun tableau de scores. Il faut une ligne d’au moins 3 noms, puis une ligne de scores par donne.',
+    csvInvalidScore:
+      'Ligne {{rowNumber}} : « {{value}} » n’est pas un score. Écrivez un entier, sans séparateur de milliers.',
+    csvUnknownPlayer: 'Ligne {{rowNumber}} : aucune colonne ne s’appelle « {{value}} ».',
+    csvUnknownContract: 'Ligne {{rowNumber}} : « {{value}} » n’est pas un contrat.',
+    csvInvalidOudlers: 'Ligne {{rowNumber}} : les bouts vont de 0 à 3, pas « {{value}} ».',
+    csvInvalidPoints:
+      'Ligne {{rowNumber}} : les points vont de 0 à 91 par demi-point, pas « {{value}} ».',
+    csvUnbalancedRow: 'Ligne {{rowNumber}} : la somme des scores fait {{sum}} au lieu de 0.',
+    csvInconsistentRow:
+      'Ligne {{rowNumber}} : le preneur ou l’appelé n’a pas de score, ou un score dépasse 7 chiffres.',
+    csvWrongTotal: 'Ligne {{rowNumber}} : ces totaux ne correspondent pas aux donnes.',
   },
 });

@@ -12,7 +12,10 @@ import { rules } from './rules';
 import { scoreboard } from './scoreboard';
 import { seating } from './seating';
 import { settings } from './settings';
+import { stats } from './stats';
+import { summary } from './summary';
 import { tarot } from './tarot';
+import { transfer } from './transfer';
 
 const MESSAGE_GROUPS = {
   common,
@@ -27,7 +30,10 @@ const MESSAGE_GROUPS = {
   scoreboard,
   seating,
   settings,
+  stats,
+  summary,
   tarot,
+  transfer,
 };
 
 type MessageGroups = typeof MESSAGE_GROUPS;

@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,18 +24,36 @@ export function HomeScreen(): ReactElement {
   const { pushRoute } = useScreenNavigation();
   const { games, isFiltered } = useFocusedAtomValue(gameListAtom);
   const hasGames = games.length > 0 || isFiltered;
+  const openImport = (): void => pushRoute('/import');
   const newGameButton = (
     <Button label={t('home.newGame')} icon={Plus} onPress={() => pushRoute('/new-game')} />
   );
   return (
     <Screen>
-      <TabHeader title={t('home.title')} />
+      <TabHeader title={t('home.title')}>
+        {hasGames && (
+          <Button
+            label={t('home.import')}
+            accessibilityLabel={t('home.importByQr')}
+            icon={ScanLine}
+            variant="text"
+            isCompact
+            onPress={openImport}
+          />
+        )}
+      </TabHeader>
       {hasGames ? (
         <GameList games={games} isFiltered={isFiltered} />
       ) : (
         <ScrollContent>
           <EmptyState title={t('home.emptyTitle')} message={t('home.emptyMessage')}>
             {newGameButton}
+            <Button
+              label={t('home.importByQr')}
+              icon={ScanLine}
+              variant="secondary"
+              onPress={openImport}
+            />
           </EmptyState>
         </ScrollContent>
       )}

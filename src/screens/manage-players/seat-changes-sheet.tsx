@@ -12,8 +12,8 @@ import { Section } from '@/components/section';
 import { type Game, getNextLineup } from '@/domain/game';
 import type { PlayerId } from '@/domain/player';
 import { getActivePlayerIds, type SeatState } from '@/domain/seating';
+import { describeDeadPlayers } from '@/i18n/descriptions';
 import { joinNames } from '@/i18n/formatters';
-import { describeDeadPlayers } from '@/i18n/round-descriptions';
 
 import { usePlayerLookup } from '../shared/use-player-lookup';
 

@@ -1,3 +1,4 @@
+import { useSetAtom } from 'jotai';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,9 @@ import { Avatar } from '@/components/avatar';
 import { IconButton } from '@/components/icon-button';
 import { ButtonRow } from '@/components/list-row';
 import { Box } from '@/components/primitives';
+import { useScreenNavigation } from '@/components/use-screen-navigation';
 import type { PlayerWithInitials } from '@/domain/player-initials';
+import { statisticsSelectionAtom } from '@/state/statistics';
 
 interface PlayerRowProps {
   player: PlayerWithInitials;
@@ -16,6 +19,12 @@ interface PlayerRowProps {
 
 export function PlayerRow({ player, gameCount, onOpenMenu }: PlayerRowProps): ReactElement {
   const { t } = useTranslation();
+  const { pushRoute } = useScreenNavigation();
+  const updateStatisticsSelection = useSetAtom(statisticsSelectionAtom);
+  const openStatistics = (): void => {
+    updateStatisticsSelection({ playerId: player.id });
+    pushRoute('/stats');
+  };
   return (
     <Box flexDirection="row" alignItems="center" paddingRight="xs" paddingVertical="xxs">
       <Box flex={1}>
@@ -29,7 +38,7 @@ export function PlayerRow({ player, gameCount, onOpenMenu }: PlayerRowProps): Re
           }
           hasStrongTitle
           hasChevron={false}
-          onPress={onOpenMenu}
+          onPress={gameCount === 0 ? onOpenMenu : openStatistics}
         />
       </Box>
       <IconButton

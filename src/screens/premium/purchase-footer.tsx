@@ -34,7 +34,7 @@ export function PurchaseFooter(): ReactElement {
       const outcome = await store[requestName]();
       setLastOutcome(outcome);
       if (outcome.ok && outcome.value === 'owned') {
-        showSuccess(t('premium.outcomes.owned'));
+        showSuccess('premium.outcomes.owned');
         goBack();
       }
     });

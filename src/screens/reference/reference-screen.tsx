@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/card';
-import { ListRow } from '@/components/list-row';
-import { Box, Text } from '@/components/primitives';
+import { FigureRow } from '@/components/figure-row';
+import { Text } from '@/components/primitives';
 import { Screen, ScrollContent } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { Section } from '@/components/section';
@@ -45,22 +45,12 @@ function RulesReference({
             <Section key={title} title={title}>
               <RowGroup>
                 {rows.map((row) => (
-                  <Box
+                  <FigureRow
                     key={row.title}
-                    accessible
-                    role="group"
-                    aria-label={[row.title, row.subtitle, row.value].filter(Boolean).join(', ')}
-                  >
-                    <ListRow
-                      title={row.title}
-                      subtitle={row.subtitle}
-                      trailing={
-                        <Text variant="score" color="accent">
-                          {row.value}
-                        </Text>
-                      }
-                    />
-                  </Box>
+                    title={row.title}
+                    subtitle={row.subtitle}
+                    figure={row.value}
+                  />
                 ))}
                 {paragraphs.map((paragraph) => (
                   <Text

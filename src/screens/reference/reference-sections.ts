@@ -13,8 +13,8 @@ import { MAX_POUSSE_MULTIPLIER } from '@/domain/pousse';
 import { CHELEM_VALUES, OUDLER_COUNTS, POIGNEE_VALUES } from '@/domain/round';
 import { getSelectableContracts } from '@/domain/round-draft';
 import type { RuleSet } from '@/domain/rule-set';
+import { describeContractValue } from '@/i18n/descriptions';
 import { formatScore, type Formatters } from '@/i18n/formatters';
-import { describeContractValue } from '@/i18n/round-descriptions';
 
 interface ReferenceContext {
   t: TFunction;

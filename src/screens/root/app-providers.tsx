@@ -13,7 +13,7 @@ import { startApp, type StartupResult } from '@/state/startup';
 import { FONT_SOURCES } from '@/theme/fonts';
 
 import { AppearanceProvider } from './appearance-provider';
-import { StartupErrorScreen } from './startup-error-screen';
+import { FailureScreen } from './failure-screen';
 
 interface AppProvidersProps {
   services: Services;
@@ -49,8 +49,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
     return (
       <AppearanceProvider settings={DEFAULT_SETTINGS} appearance={services.appearance}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <StartupErrorScreen
-            error={startup.error}
+          <FailureScreen
+            {...startup.error}
+            services={services}
             onRetry={() => setAttemptCount(attemptCount + 1)}
           />
         </SafeAreaProvider>

@@ -8,7 +8,7 @@ import { useAppTheme } from '@/theme/theme';
 import { useAppLifecycle } from './use-app-lifecycle';
 
 /** These open other screens, so they stay in the stack: iOS would stack modal upon modal. */
-const BOTTOM_SLIDE_ROUTES = ['new-game/index', 'game/[gameId]/players', 'premium'];
+const BOTTOM_SLIDE_ROUTES = ['new-game/index', 'game/[gameId]/players', 'premium', 'import'];
 
 function FocusedToast(): ReactElement | null {
   return useIsFocused() ? <Toast /> : null;

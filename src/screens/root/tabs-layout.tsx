@@ -1,4 +1,5 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
@@ -14,6 +15,7 @@ import { SPACING } from '@/theme/theme';
 const TABS = [
   { routeName: 'index', labelKey: 'home', icon: House },
   { routeName: 'players', labelKey: 'players', icon: Users },
+  { routeName: 'stats', labelKey: 'stats', icon: ChartLine },
   { routeName: 'settings', labelKey: 'settings', icon: Settings },
 ] as const;
 

@@ -2,8 +2,8 @@ import { compact } from 'es-toolkit/array';
 import type { TFunction } from 'i18next';
 
 import type { RuleSet } from '@/domain/rule-set';
+import { describeContract } from '@/i18n/descriptions';
 import { formatScore, type Formatters } from '@/i18n/formatters';
-import { describeContract } from '@/i18n/round-descriptions';
 
 import type { ContractPreview } from './draft-preview';
 

@@ -11,8 +11,8 @@ import {
   setDraftTaker,
 } from '@/domain/round-draft';
 import type { RuleSet } from '@/domain/rule-set';
+import { describeContractValue } from '@/i18n/descriptions';
 import { useFormatters } from '@/i18n/formatters';
-import { describeContractValue } from '@/i18n/round-descriptions';
 
 import type { UpdateDraft } from './round-entry';
 

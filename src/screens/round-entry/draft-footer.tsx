@@ -12,7 +12,7 @@ import type { DraftError } from '@/domain/draft-resolution';
 import { createSuccess, type Result } from '@/domain/result';
 import type { Lineup } from '@/domain/round';
 import { findRoundHint } from '@/domain/round-hints';
-import { describeContract } from '@/i18n/round-descriptions';
+import { describeContract } from '@/i18n/descriptions';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/theme';
 
 import type { DraftPreview } from './draft-preview';

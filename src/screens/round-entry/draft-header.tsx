@@ -11,7 +11,7 @@ import { Box, FITTED_TEXT_PROPS, Text } from '@/components/primitives';
 import { ScreenHeader } from '@/components/screen-header';
 import { Touchable } from '@/components/touchable';
 import type { Lineup, RoundId } from '@/domain/round';
-import { describeDeadPlayers } from '@/i18n/round-descriptions';
+import { describeDeadPlayers } from '@/i18n/descriptions';
 import { MIN_TOUCH_SIZE } from '@/theme/theme';
 
 import { LineupSheet } from './lineup-sheet';

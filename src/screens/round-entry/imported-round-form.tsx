@@ -15,9 +15,9 @@ import { createFailure, createSuccess, type Result } from '@/domain/result';
 import type { ImportedRoundInput, RoundMetadata } from '@/domain/round';
 import { importedDeltaSchema } from '@/domain/round-validation';
 import { sumDeltas } from '@/domain/scoring';
+import { describeRound } from '@/i18n/descriptions';
 import type { DisplayableError } from '@/i18n/error-message';
 import { formatScore } from '@/i18n/formatters';
-import { describeRound } from '@/i18n/round-descriptions';
 
 import type { RoundEntry } from './round-entry';
 import { RoundMenuButton } from './round-menu-button';

@@ -10,7 +10,7 @@ import { MenuSheet } from '@/components/menu-sheet';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
 import { getRoundRules } from '@/domain/game';
 import type { RoundId } from '@/domain/round';
-import { describeRound } from '@/i18n/round-descriptions';
+import { describeRound } from '@/i18n/descriptions';
 
 import type { RoundEntry } from './round-entry';
 

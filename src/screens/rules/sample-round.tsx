@@ -8,8 +8,8 @@ import { calculatePousseMultiplier } from '@/domain/pousse';
 import { type ContractRoundInput, hasPartnerStep, NO_BONUSES } from '@/domain/round';
 import { DEFAULT_RULE_SET, type RuleSet } from '@/domain/rule-set';
 import { calculateScoreBreakdown, type ContractScoringInput } from '@/domain/scoring';
+import { describeContract } from '@/i18n/descriptions';
 import { formatScore } from '@/i18n/formatters';
-import { describeContract } from '@/i18n/round-descriptions';
 
 /** How the sample differs from a plain 4-player Garde, so that it depends on one rule. */
 export interface SampleScenario extends Partial<

@@ -35,10 +35,11 @@ function bindNestedValue<Group extends NestedGroup>(
   group: Group,
   key: keyof RuleSet[Group],
 ): ValueBinding {
+  const groupValues: object = rules[group];
   return {
     path: `${group}.${String(key)}`,
     value: Number(rules[group][key]),
-    applyValue: (value) => ({ ...rules, [group]: { ...rules[group], [key]: value } }),
+    applyValue: (value) => ({ ...rules, [group]: { ...groupValues, [key]: value } }),
   };
 }
 
@@ -76,7 +77,7 @@ function listContractFields(t: TFunction, rules: RuleSet): ValueField[] {
 
 function listThresholdFields(t: TFunction, rules: RuleSet): ValueField[] {
   return OUDLER_COUNTS.map((oudlers) => ({
-    ...bindNestedValue(rules, 'thresholds', oudlers),
+    ...bindNestedValue(rules, 'thresholds', `${oudlers}`),
     title: t('tarot.oudlerCount', { count: oudlers }),
     range: 'threshold',
     scenario: { oudlers },

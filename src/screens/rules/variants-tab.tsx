@@ -69,7 +69,7 @@ export function VariantsTab({ rules, onChange }: RuleTabProps): ReactElement {
         label={t('rules.rounding')}
         options={([1, 5, 10] as const).map((value) => ({
           value,
-          label: t(`rules.roundingSteps.${value}`),
+          label: value === 1 ? t('rules.noRounding') : t('rules.roundingStep', { step: value }),
         }))}
         value={rules.marginRoundingStep}
         onChange={(marginRoundingStep) => onChange({ ...rules, marginRoundingStep }, {})}

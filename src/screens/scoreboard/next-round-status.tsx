@@ -6,7 +6,7 @@ import { Box, Text } from '@/components/primitives';
 import { type Game, getCurrentRules, getNextLineup } from '@/domain/game';
 import type { GetPlayer } from '@/domain/player-initials';
 import { calculatePousseMultiplier } from '@/domain/pousse';
-import { describeDeadPlayers } from '@/i18n/round-descriptions';
+import { describeDeadPlayers } from '@/i18n/descriptions';
 import { MIN_TOUCH_SIZE } from '@/theme/theme';
 
 import { UndoSnackbar, useRecentUndoSnapshot } from '../shared/undo-snackbar';

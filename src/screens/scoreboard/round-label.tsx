@@ -7,7 +7,7 @@ import { type Tone, TONE_COLORS } from '@/components/tone';
 import type { Round } from '@/domain/round';
 import type { RuleSet } from '@/domain/rule-set';
 import { findContractOutcome } from '@/domain/scoring';
-import { describeMargin } from '@/i18n/round-descriptions';
+import { describeMargin } from '@/i18n/descriptions';
 
 import type { ScoreboardLayout } from './scoreboard-layout';
 

@@ -9,8 +9,8 @@ import { Touchable } from '@/components/touchable';
 import type { PlayerId } from '@/domain/player';
 import type { Round, RoundId } from '@/domain/round';
 import type { RuleSet } from '@/domain/rule-set';
+import { describeDeadPlayers, describeRound } from '@/i18n/descriptions';
 import { formatScore } from '@/i18n/formatters';
-import { describeDeadPlayers, describeRound } from '@/i18n/round-descriptions';
 import { useAppTheme } from '@/theme/theme';
 
 import { RoundLabel } from './round-label';

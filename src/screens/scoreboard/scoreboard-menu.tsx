@@ -1,5 +1,6 @@
 import { useSetAtom } from 'jotai';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Calendar from 'lucide-react-native/icons/calendar';
 import Flag from 'lucide-react-native/icons/flag';
 import Gavel from 'lucide-react-native/icons/gavel';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -18,6 +19,7 @@ import { updateGameAtom } from '@/state/game-actions';
 
 import { GameDetailsSheet } from '../shared/game-details-sheet';
 import { useSettings } from '../shared/use-settings';
+import { GameDateSheet } from './game-date-sheet';
 import { ReplacePlayerSheet } from './replace-player-sheet';
 
 export function ScoreboardMenu({
@@ -34,7 +36,7 @@ export function ScoreboardMenu({
   const { settings, updateSettings } = useSettings();
   const showsDeltas = settings.scoreboardMode === 'deltas';
   const updateGame = useSetAtom(updateGameAtom);
-  const [openSheet, setOpenSheet] = useState<'menu' | 'details' | 'replacePlayer'>('menu');
+  const [openSheet, setOpenSheet] = useState<'menu' | 'details' | 'date' | 'replacePlayer'>('menu');
 
   const items: MenuItem[] = [
     {
@@ -70,6 +72,12 @@ export function ScoreboardMenu({
       onPress: () => setOpenSheet('details'),
     },
     {
+      title: t('scoreboard.changeDate'),
+      icon: Calendar,
+      opensSheet: true,
+      onPress: () => setOpenSheet('date'),
+    },
+    {
       title: t('seating.replace'),
       subtitle: t('seating.replaceHint'),
       icon: UserPen,
@@ -89,6 +97,8 @@ export function ScoreboardMenu({
           onClose={onClose}
         />
       );
+    case 'date':
+      return <GameDateSheet game={game} onClose={onClose} />;
     case 'replacePlayer':
       return <ReplacePlayerSheet game={game} onClose={onClose} />;
   }

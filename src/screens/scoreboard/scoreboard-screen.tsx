@@ -1,4 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
@@ -32,6 +33,12 @@ function TitleBar({ gameId, title, onOpenMenu }: TitleBarProps): ReactElement {
   const { pushRoute } = useScreenNavigation();
   return (
     <ScreenHeader title={title} isOnFelt>
+      <IconButton
+        icon={ChartLine}
+        label={t('summary.standings.title')}
+        color="onHeader"
+        onPress={() => pushRoute(`/game/${gameId}/standings`)}
+      />
       <IconButton
         icon={Users}
         label={t('seating.manageTitle')}

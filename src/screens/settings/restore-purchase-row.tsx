@@ -18,9 +18,9 @@ export function RestorePurchaseRow(): ReactElement {
 
   const showOutcome = (outcome: StoreOutcome): void => {
     if (outcome === 'owned') {
-      showSuccess(t('premium.outcomes.owned'));
+      showSuccess('premium.outcomes.owned');
     } else if (outcome !== 'cancelled') {
-      showNotice(t(`premium.outcomes.${outcome}`));
+      showNotice(`premium.outcomes.${outcome}`);
     }
   };
 

@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
@@ -25,6 +26,16 @@ export function SettingsScreen(): ReactElement {
         <PremiumCard />
         <AppearanceSection />
         <DefaultRulesSection />
+        <Section title={t('settings.data')}>
+          <RowGroup>
+            <ButtonRow
+              title={t('transfer.backup.title')}
+              subtitle={t('transfer.backup.hint')}
+              icon={Archive}
+              onPress={() => pushRoute('/backup')}
+            />
+          </RowGroup>
+        </Section>
         <Section title={t('settings.help')}>
           <RowGroup>
             <ButtonRow

@@ -1,0 +1,1 @@
+export { GameCodeScreen as default } from '@/screens/game-code/game-code-screen';

@@ -1,0 +1,103 @@
+import { sortBy } from 'es-toolkit/array';
+import { type ReactElement, useState } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+
+import { formatScore } from '@/i18n/formatters';
+import { SPACING } from '@/theme/theme';
+
+import { Avatar } from './avatar';
+import { Card } from './card';
+import { calculateChartGeometry, type ChartSeries } from './chart-geometry';
+import { useContentWidth } from './font-fitting';
+import { LineChart } from './line-chart';
+import { Box, TABULAR_STYLE, Text } from './primitives';
+
+/** The screen's margins, and the card's padding and border. */
+const HORIZONTAL_INSETS = 4 * SPACING.l + 2;
+
+interface ChartCardProps {
+  title: string;
+  /** Shown opposite the title while no point is selected. */
+  caption?: string;
+  /** The chart's text alternative. */
+  description: string;
+  series: ChartSeries[];
+  minHeight: number;
+  getPointLabel: (pointIndex: number) => string;
+}
+
+/** Touching the chart shows the value of each series at the nearest point. */
+export function ChartCard({
+  title,
+  caption,
+  description,
+  series,
+  minHeight,
+  getPointLabel,
+}: ChartCardProps): ReactElement {
+  const geometry = calculateChartGeometry(series, useContentWidth() - HORIZONTAL_INSETS, minHeight);
+  const [pointIndex, setPointIndex] = useState<number | null>(null);
+  const selectPoint = ({ nativeEvent }: GestureResponderEvent): void =>
+    setPointIndex(Math.round(geometry.scaleX.invert(nativeEvent.locationX)));
+  return (
+    <Card title={title} accessory={pointIndex === null ? caption : getPointLabel(pointIndex)}>
+      <View
+        accessible
+        role="img"
+        aria-label={description}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={selectPoint}
+        onResponderMove={selectPoint}
+        style={styles.touchArea}
+      >
+        <LineChart geometry={geometry} />
+        {pointIndex !== null && (
+          <Box
+            position="absolute"
+            top={0}
+            bottom={0}
+            left={geometry.scaleX(pointIndex)}
+            width={1}
+            backgroundColor="text"
+          />
+        )}
+      </View>
+      {pointIndex !== null && <PointValues series={series} pointIndex={pointIndex} />}
+    </Card>
+  );
+}
+
+function PointValues({
+  series,
+  pointIndex,
+}: {
+  series: ChartSeries[];
+  pointIndex: number;
+}): ReactElement {
+  const entries = series.map(({ player, values }) => ({ player, value: values[pointIndex] ?? 0 }));
+  return (
+    <Box flexDirection="row" flexWrap="wrap" columnGap="m" rowGap="xs">
+      {sortBy(entries, [({ value }): number => -value]).map(({ player, value }) => (
+        <Box
+          key={player.id}
+          accessible
+          role="group"
+          aria-label={`${player.name} ${formatScore(value)}`}
+          flexDirection="row"
+          alignItems="center"
+          gap="xs"
+        >
+          <Avatar player={player} size={22} />
+          <Text variant="sectionLabel" color="text" style={TABULAR_STYLE}>
+            {formatScore(value)}
+          </Text>
+        </Box>
+      ))}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  // locationX is relative to the touched view, so the children must not be touch targets.
+  touchArea: { pointerEvents: 'box-only' },
+});

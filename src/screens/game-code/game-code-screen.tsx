@@ -1,0 +1,74 @@
+import { useSetAtom } from 'jotai';
+import FileUp from 'lucide-react-native/icons/file-up';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { Box } from '@/components/primitives';
+import { Footer, Screen, ScrollContent } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
+import { getErrorMessage } from '@/i18n/error-message';
+import { encodeGameCode, shareImageAtom } from '@/state/sharing';
+
+import { type GameProps, GameRoute } from '../shared/game-route';
+import { useGameSharing } from '../shared/use-game-sharing';
+import { usePlayerLookup } from '../shared/use-player-lookup';
+import { useViewCapture } from '../shared/use-view-capture';
+import { GameCodeCard } from './game-code-card';
+
+/** The capacity of a version 25 code, beyond which its modules get small on a phone screen. */
+const DENSE_CODE_BYTE_COUNT = 1270;
+
+function GameCode({ game }: GameProps): ReactElement {
+  const { t } = useTranslation();
+  const { runShare, shareGameFile, csvButtonProps } = useGameSharing(game);
+  const { captureProps, getImageSource } = useViewCapture();
+  const shareImage = useSetAtom(shareImageAtom);
+  const getPlayer = usePlayerLookup(game.seats);
+  const code = encodeGameCode(game, getPlayer);
+  const isDense = code.ok && code.value.length > DENSE_CODE_BYTE_COUNT;
+  return (
+    <Screen>
+      <ScreenHeader title={t('transfer.code.title')} />
+      <ScrollContent>
+        {isDense && <Banner message={t('transfer.code.dense')} />}
+        {code.ok ? (
+          <Box flexGrow={1} justifyContent="center">
+            <Box {...captureProps} backgroundColor="background">
+              <GameCodeCard game={game} code={code.value} getPlayer={getPlayer} />
+            </Box>
+          </Box>
+        ) : (
+          <EmptyState
+            icon={QrCode}
+            title={getErrorMessage(t, code.error)}
+            message={t('transfer.code.tooLarge')}
+          />
+        )}
+      </ScrollContent>
+      <Footer>
+        {(isDense || !code.ok) && (
+          <Button label={t('transfer.code.sendFile')} icon={FileUp} onPress={shareGameFile} />
+        )}
+        {code.ok ? (
+          <Button
+            label={t('transfer.code.send')}
+            icon={Share}
+            variant="secondary"
+            onPress={() => runShare('image', () => shareImage(game, getImageSource()))}
+          />
+        ) : (
+          <Button {...csvButtonProps} />
+        )}
+      </Footer>
+    </Screen>
+  );
+}
+
+export function GameCodeScreen(): ReactElement {
+  return <GameRoute component={GameCode} />;
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '@/components/card';
+import { EmptyState } from '@/components/empty-state';
+import { FITTED_TEXT_PROPS, Text } from '@/components/primitives';
+import { Screen, ScrollContent } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
+import { calculateStandings } from '@/domain/standings';
+
+import { GameChartCard } from '../shared/game-chart-card';
+import { type GameProps, GameRoute } from '../shared/game-route';
+import { usePlayerLookup } from '../shared/use-player-lookup';
+import { StandingRow } from './standing-row';
+
+function Standings({ game }: GameProps): ReactElement {
+  const { t } = useTranslation();
+  const getPlayer = usePlayerLookup(game.seats);
+  return (
+    <Screen>
+      <ScreenHeader title={t('summary.standings.title')}>
+        <Text variant="caption" paddingRight="m" {...FITTED_TEXT_PROPS}>
+          {t('common.roundCount', { count: game.rounds.length })}
+        </Text>
+      </ScreenHeader>
+      <ScrollContent reachesBottomEdge>
+        {game.rounds.length === 0 ? (
+          <EmptyState title={t('summary.emptyTitle')} message={t('summary.emptyMessage')} />
+        ) : (
+          <>
+            <RowGroup>
+              {calculateStandings(game).map((standing) => (
+                <StandingRow
+                  key={standing.playerId}
+                  standing={standing}
+                  player={getPlayer(standing.playerId)}
+                />
+              ))}
+            </RowGroup>
+            <GameChartCard game={game} getPlayer={getPlayer} />
+          </>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function StandingsScreen(): ReactElement {
+  return <GameRoute component={Standings} />;
+}

@@ -1,0 +1,101 @@
+import { countBy } from 'es-toolkit/array';
+import { useSetAtom } from 'jotai';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/button';
+import { RowGroup } from '@/components/card';
+import { FigureRow } from '@/components/figure-row';
+import { LoadingState } from '@/components/loading-state';
+import { Footer, ScrollContent } from '@/components/screen';
+import { SwitchRow } from '@/components/switch-row';
+import { TitleBlock } from '@/components/title-block';
+import { useToast } from '@/components/toast';
+import { useExclusiveTask } from '@/components/use-exclusive-task';
+import { useScreenNavigation } from '@/components/use-screen-navigation';
+import type { Backup } from '@/domain/game-transfer';
+import { useFormatters } from '@/i18n/formatters';
+import {
+  planRestoreAtom,
+  restoreBackupAtom,
+  type RestoreChoices,
+  type RestorePlan,
+} from '@/state/restore';
+
+import { RestoreConflicts } from './restore-conflicts';
+
+function RestoreForm({ plan }: { plan: RestorePlan }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { handleResult, showSuccess } = useToast();
+  const { resetToHome } = useScreenNavigation();
+  const { runningTaskName, runTask } = useExclusiveTask<'restore'>();
+  const restoreBackup = useSetAtom(restoreBackupAtom);
+  const [includesSettings, setIncludesSettings] = useState(true);
+  const [resolutions, setResolutions] = useState<RestoreChoices['resolutions']>({});
+  const {
+    none: newCount = 0,
+    extension: extendedCount = 0,
+    identical: identicalCount = 0,
+  } = countBy(plan.pairings, ({ match }) => match?.relation ?? 'none');
+
+  const confirmRestore = async (): Promise<void> =>
+    handleResult(await restoreBackup(plan, { includesSettings, resolutions }), () => {
+      showSuccess('transfer.restore.done');
+      resetToHome();
+    });
+
+  return (
+    <>
+      <ScrollContent>
+        <TitleBlock
+          title={t('transfer.restore.heading', { date: formatDate(plan.createdAt, 'shortDate') })}
+          subtitle={t('transfer.restore.message')}
+        />
+        <RowGroup>
+          <FigureRow title={t('transfer.restore.newGames')} figure={String(newCount)} />
+          <FigureRow title={t('transfer.restore.extendedGames')} figure={String(extendedCount)} />
+          <FigureRow title={t('transfer.restore.identicalGames')} figure={String(identicalCount)} />
+          <FigureRow
+            title={t('transfer.restore.newPlayers')}
+            figure={String(plan.newProfiles.length)}
+          />
+        </RowGroup>
+        <RestoreConflicts
+          pairings={plan.pairings}
+          resolutions={resolutions}
+          onChange={setResolutions}
+        />
+        <RowGroup>
+          <SwitchRow
+            title={t('transfer.restore.settings')}
+            subtitle={t('transfer.restore.settingsHint')}
+            isOn={includesSettings}
+            onChange={setIncludesSettings}
+          />
+        </RowGroup>
+      </ScrollContent>
+      <Footer>
+        <Button
+          label={t('transfer.restore.confirm')}
+          isBusy={runningTaskName !== null}
+          onPress={() => runTask('restore', confirmRestore)}
+        />
+      </Footer>
+    </>
+  );
+}
+
+export function RestorePreview({ backup }: { backup: Backup }): ReactElement {
+  const { t } = useTranslation();
+  const planRestore = useSetAtom(planRestoreAtom);
+  const [plan, setPlan] = useState<RestorePlan | null>(null);
+  useEffect(() => {
+    void planRestore(backup).then(setPlan);
+  }, [planRestore, backup]);
+  return plan ? (
+    <RestoreForm plan={plan} />
+  ) : (
+    <LoadingState message={t('transfer.restore.comparing')} />
+  );
+}
