@@ -6,6 +6,7 @@ const FAULT_STATEMENTS: Record<string, string> = {
   newer: 'UPDATE __drizzle_migrations SET created_at = created_at + 1',
   // The first migration then runs again and finds that its tables exist.
   migration: 'DELETE FROM __drizzle_migrations',
+  invalidRow: 'UPDATE rounds SET taker_id = NULL',
   // The file cannot grow, and the trigger makes every update of a game need a new page.
   full: `
     CREATE TABLE padding (content BLOB);
@@ -14,7 +15,7 @@ const FAULT_STATEMENTS: Record<string, string> = {
     PRAGMA max_page_count = 1`,
 };
 
-/** Puts a migrated `database` into a state in which SQLite itself reports the fault. */
+/** Puts a migrated `database` into the faulty state `faultName`. */
 export function applyDatabaseFault(
   sqlJs: SqlJsStatic,
   database: Database,

@@ -14,7 +14,7 @@ export async function createPreviewServices(): Promise<Services> {
   const scenario = new URLSearchParams(window.location.search);
   return {
     appearance: { applyDarkMode: noop, getDynamicColor: () => scenario.get('dynamicColor') },
-    camera: createBrowserCameraService(scenario.get('camera') === 'denied'),
+    camera: createBrowserCameraService(scenario.get('camera')),
     database: await createBrowserDatabaseService(scenario),
     files: browserFileService,
     purchase: createFakePurchaseService(scenario.get('store')),

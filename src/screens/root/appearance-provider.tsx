@@ -1,5 +1,6 @@
 import { ThemeProvider } from '@shopify/restyle';
 import { useLocales } from 'expo-localization';
+import { NavigationBar } from 'expo-navigation-bar';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import {
@@ -64,6 +65,7 @@ export function AppearanceProvider({
 
   return (
     <I18nextProvider i18n={i18n}>
+      <NavigationBar style={isDark ? 'light' : 'dark'} />
       <ThemeProvider theme={theme}>{children}</ThemeProvider>
     </I18nextProvider>
   );

@@ -1,0 +1,45 @@
+import type { AppDriver } from '../app-driver';
+
+export interface GalleryState {
+  url: string;
+  /** React logs the error that an error boundary catches. */
+  expectedConsoleError?: RegExp;
+  arrangeState?: (app: AppDriver) => Promise<unknown>;
+}
+
+/** Keyed by the state's file name. */
+export type GalleryStates = Record<string, GalleryState>;
+
+/** `gamePath` starts with a game id of dev/fixtures/gallery-fixture.ts. */
+export function getGalleryUrl(gamePath: string, query = '') {
+  return `/game/${gamePath}?fixture=gallery${query}`;
+}
+
+/** Taps buttons in order. A name that is a translation key is translated. */
+export function tapButtons(...names: string[]) {
+  return async ({ t, tapButton }: AppDriver) => {
+    for (const name of names) {
+      await tapButton(t(name, { defaultValue: name }));
+    }
+  };
+}
+
+export async function scrollToText({ page }: AppDriver, text: string) {
+  await page
+    .getByText(text, { exact: true })
+    .filter({ visible: true })
+    .first()
+    .evaluate((element) => element.scrollIntoView());
+}
+
+export async function openGalleryState(
+  app: AppDriver,
+  { url, expectedConsoleError, arrangeState }: GalleryState,
+) {
+  app.expectedConsoleError = expectedConsoleError;
+  await app.page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.openUrl(url);
+  await arrangeState?.(app);
+  // Outlasts the pressed style of the last tapped control, and the batches of a virtualised list.
+  await app.page.waitForTimeout(300);
+}

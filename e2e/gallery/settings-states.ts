@@ -1,0 +1,42 @@
+import { type GalleryStates, getGalleryUrl, scrollToText, tapButtons } from './gallery-state';
+
+export const settingsStates: GalleryStates = {
+  free: { url: '/settings' },
+  premium: {
+    url: '/settings?store=owned',
+    arrangeState: ({ t, getControl }) => getControl('radio', t('settings.accents.burgundy')).tap(),
+  },
+  'dynamic-color': {
+    url: '/settings?dynamicColor=%236750A4',
+    arrangeState: ({ t, getControl }) => getControl('switch', t('settings.dynamicColor')).tap(),
+  },
+  help: { url: '/settings', arrangeState: (app) => scrollToText(app, app.t('settings.help')) },
+  language: { url: '/settings', arrangeState: tapButtons('settings.language') },
+  'score-values': { url: '/default-rules?tab=values&store=owned' },
+  'reset-confirmation': {
+    url: getGalleryUrl('house-rules/rules'),
+    arrangeState: tapButtons('rules.reset'),
+  },
+  backup: { url: '/backup' },
+  'restore-preview': {
+    url: '/backup?fixture=sample&seed=1',
+    arrangeState: async ({ t, downloadFile, openUrl, pickFile }) => {
+      const backup = await downloadFile(t('transfer.backup.create'));
+      await openUrl('/backup?fixture=sample&seed=2');
+      await pickFile(t('transfer.backup.restore'), backup);
+    },
+  },
+  'rules-reference': { url: getGalleryUrl('house-rules/reference') },
+  about: { url: '/about' },
+  licenses: { url: '/licenses' },
+};
+
+export const premiumStates: GalleryStates = {
+  'loading-price': { url: '/premium?store=slow' },
+  ready: { url: '/premium' },
+  purchasing: { url: '/premium?store=paying', arrangeState: ({ tapButton }) => tapButton(/€/) },
+  pending: { url: '/premium?store=pending', arrangeState: ({ tapButton }) => tapButton(/€/) },
+  owned: { url: '/premium?store=owned' },
+  'store-unavailable': { url: '/premium?store=unavailable' },
+  'nothing-to-restore': { url: '/premium', arrangeState: tapButtons('premium.restore') },
+};
