@@ -1,5 +1,5 @@
 import { getOpposingOudlerCount, OUDLER_POINTS, TOTAL_CARD_POINTS } from './deck';
-import type { ContractRoundInput } from './round';
+import type { ContractRoundInput, OudlerCount } from './round';
 
 export type RoundHint =
   | 'attackPetitWithoutOudler'
@@ -8,6 +8,13 @@ export type RoundHint =
   | 'defenseChelemOnWonContract'
   | 'tooManyPointsForOudlers'
   | 'tooFewPointsForOudlers';
+
+/** In a chelem, the side without a trick can keep the Excuse, which then counts 4 points. */
+const LONE_EXCUSE_POINTS = 4;
+
+function getMinPilePoints(oudlerCount: OudlerCount): number {
+  return oudlerCount === 1 ? LONE_EXCUSE_POINTS : oudlerCount * OUDLER_POINTS;
+}
 
 /** The first combination in `round` that real cards cannot produce. It never prevents saving. */
 export function findRoundHint(round: ContractRoundInput, isWon: boolean): RoundHint | null {
@@ -24,10 +31,10 @@ export function findRoundHint(round: ContractRoundInput, isWon: boolean): RoundH
   if (chelem === 'defense' && isWon) {
     return 'defenseChelemOnWonContract';
   }
-  if (takerPoints > TOTAL_CARD_POINTS - getOpposingOudlerCount(oudlers) * OUDLER_POINTS) {
+  if (takerPoints > TOTAL_CARD_POINTS - getMinPilePoints(getOpposingOudlerCount(oudlers))) {
     return 'tooManyPointsForOudlers';
   }
-  if (takerPoints < oudlers * OUDLER_POINTS) {
+  if (takerPoints < getMinPilePoints(oudlers)) {
     return 'tooFewPointsForOudlers';
   }
   return null;
