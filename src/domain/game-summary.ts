@@ -46,8 +46,8 @@ export function listGameHighlights(game: Game): GameHighlight[] {
   const roundScores = game.rounds.flatMap((round, roundIndex) =>
     round.kind === 'penalty'
       ? []
-      : Object.entries(round.deltas).map(([playerId, value]) => ({
-          playerIds: [playerId],
+      : Object.values(round.deltas).map((value) => ({
+          playerIds: round.dealtPlayerIds.filter((playerId) => round.deltas[playerId] === value),
           value,
           roundNumber: roundIndex + 1,
         })),
