@@ -19,6 +19,15 @@ function listAbbreviations(name: string): string[] {
   return [...wordInitials, ...followingLetters].map((letter) => getFirstLetter(name) + letter);
 }
 
+/** The first of "A", "A2", "A3", … that is not in `usedInitials`. */
+function createFallbackInitials(firstLetter: string, usedInitials: Set<string>): string {
+  let initials = firstLetter;
+  for (let suffix = 2; usedInitials.has(initials); suffix += 1) {
+    initials = `${firstLetter}${suffix}`;
+  }
+  return initials;
+}
+
 /** Gives each player one letter, or two when another of `players` has the same first letter. */
 export function addInitials<Named extends { name: string }>(
   players: readonly Named[],
@@ -30,7 +39,9 @@ export function addInitials<Named extends { name: string }>(
     const hasCollision =
       firstLetters.indexOf(firstLetter) !== firstLetters.lastIndexOf(firstLetter);
     const candidates = hasCollision ? listAbbreviations(player.name) : [];
-    const initials = candidates.find((candidate) => !usedInitials.has(candidate)) ?? firstLetter;
+    const initials =
+      candidates.find((candidate) => !usedInitials.has(candidate)) ??
+      createFallbackInitials(firstLetter, usedInitials);
     usedInitials.add(initials);
     return { ...player, initials };
   });
