@@ -10,9 +10,9 @@ export function countCodePoints(text: string): number {
   return [...text].length;
 }
 
-/** Equal for texts that differ only by letter case. Upper-casing first folds "ß" and "ς" too. */
+/** Equal for texts that differ only by letter case. The round trip folds "ẞ", "ß" and "ς". */
 export function getCaseInsensitiveKey(text: string): string {
-  return normalizeText(text).toUpperCase().toLowerCase().normalize('NFC');
+  return normalizeText(text).toLowerCase().toUpperCase().toLowerCase().normalize('NFC');
 }
 
 /** Like `getCaseInsensitiveKey`, without diacritics: the query "leo" matches "Léo". */
