@@ -38,6 +38,9 @@ export const PLAYER_COLORS = [
   '#7A5541',
 ] as const;
 
+/** Excludes format characters such as the zero-width space, which `normalizeText` keeps. */
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cf}]/u;
+
 export function pickLeastUsedColor(players: readonly Pick<Player, 'color'>[]): string {
   const playerCountByColor = countBy(players, (player) => player.color);
   return minBy(PLAYER_COLORS, (color) => playerCountByColor[color] ?? 0);
@@ -54,7 +57,7 @@ export function validatePlayerName(
   otherPlayers: readonly Player[],
 ): Result<string, PlayerNameError> {
   const name = normalizeText(rawName);
-  if (name === '') {
+  if (!VISIBLE_CHARACTER_PATTERN.test(name)) {
     return createFailure({ kind: 'emptyName' });
   }
   if (countCodePoints(name) > MAX_PLAYER_NAME_LENGTH) {
