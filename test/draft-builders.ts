@@ -1,0 +1,27 @@
+import { getNextLineup } from '@/domain/game';
+import { createCardPointsInput } from '@/domain/points-input';
+import { createEmptyDraft, type DraftContext, type RoundDraft } from '@/domain/round-draft';
+import { DEFAULT_RULE_SET } from '@/domain/rule-set';
+
+import { buildGame } from './builders';
+
+/** By default Camille's Garde with 2 oudlers and 41 points. The partner step is unanswered. */
+export function buildDraft(overrides: Partial<RoundDraft> = {}): RoundDraft {
+  return {
+    ...createEmptyDraft('points'),
+    takerId: 'camille',
+    contract: 'garde',
+    oudlers: 2,
+    points: createCardPointsInput('attack', 41),
+    ...overrides,
+  };
+}
+
+/** The context of the first round of `buildGame`, which Camille deals. */
+export function buildDraftContext(playerCount = 4): DraftContext {
+  return {
+    defaultLineup: getNextLineup(buildGame({ playerCount })),
+    rules: DEFAULT_RULE_SET,
+    recordedContract: null,
+  };
+}
