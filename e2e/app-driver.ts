@@ -33,6 +33,13 @@ export function createAppDriver(page: Page, previewUrl: string, locale: string) 
     return page.getByRole(role, { name: pattern });
   }
 
+  function getLabels(pattern: RegExp) {
+    return page
+      .getByLabel(pattern)
+      .filter({ visible: true })
+      .evaluateAll((elements) => elements.map((element) => element.ariaLabel));
+  }
+
   function tapButton(name: string | RegExp) {
     return getControl('button', name).tap();
   }
@@ -94,6 +101,7 @@ export function createAppDriver(page: Page, previewUrl: string, locale: string) 
     page,
     t,
     getControl,
+    getLabels,
     tapButton,
     selectOption,
     fillField,

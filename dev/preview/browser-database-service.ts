@@ -1,6 +1,6 @@
 import { debounce } from 'es-toolkit/function';
 import { get, set } from 'idb-keyval';
-import initSqlJs from 'sql.js';
+import initSqlJs, { type Database } from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import type { DatabaseService } from '@/services/database-service';
@@ -12,6 +12,22 @@ import { createSqlJsConnection } from '../sqljs-connection';
 
 const STORAGE_KEY = 'database';
 const PERSIST_DEBOUNCE_MS = 100;
+
+/** Returns a function that schedules a write. The body has `data-unpersisted` until it completes. */
+function createPersister(database: Database): () => void {
+  let commitCount = 0;
+  const writeDatabase = debounce(() => {
+    const exportedCommitCount = commitCount;
+    void set(STORAGE_KEY, database.export()).then(() =>
+      document.body.toggleAttribute('data-unpersisted', commitCount > exportedCommitCount),
+    );
+  }, PERSIST_DEBOUNCE_MS);
+  return () => {
+    commitCount += 1;
+    document.body.toggleAttribute('data-unpersisted', true);
+    writeDatabase();
+  };
+}
 
 /** Persists to IndexedDB, unless the scenario has a `fixture` or a `database` fault. */
 export async function createBrowserDatabaseService(
@@ -33,10 +49,7 @@ export async function createBrowserDatabaseService(
     database = applyDatabaseFault(sqlJs, database, faultName);
   }
 
-  const persistDatabase = debounce(
-    () => void set(STORAGE_KEY, database.export()),
-    PERSIST_DEBOUNCE_MS,
-  );
+  const persistDatabase = createPersister(database);
   const connection = createSqlJsConnection(database, (sql) => {
     if (isPersistent && sql === 'COMMIT') {
       persistDatabase();

@@ -1,5 +1,8 @@
 import type { AppDriver } from '../app-driver';
 
+/** Outlasts the entitlement refresh at launch, a pressed style, and a list's render batches. */
+const SETTLE_DELAY_MS = 250;
+
 export interface GalleryState {
   url: string;
   /** React logs the error that an error boundary catches. */
@@ -39,7 +42,7 @@ export async function openGalleryState(
   app.expectedConsoleError = expectedConsoleError;
   await app.page.emulateMedia({ reducedMotion: 'reduce' });
   await app.openUrl(url);
+  await app.page.waitForTimeout(SETTLE_DELAY_MS);
   await arrangeState?.(app);
-  // Outlasts the pressed style of the last tapped control, and the batches of a virtualised list.
-  await app.page.waitForTimeout(300);
+  await app.page.waitForTimeout(SETTLE_DELAY_MS);
 }

@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.optionGap,
-    paddingHorizontal: SPACING.m,
+    paddingHorizontal: 10,
     borderWidth: 1,
     borderRadius: RADII.option,
   },

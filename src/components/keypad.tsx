@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { DIGIT_KEYS, type KeypadKey } from '@/domain/keypad-value';
-import { RADII, useAppTheme } from '@/theme/theme';
+import { MIN_TOUCH_SIZE, RADII, useAppTheme } from '@/theme/theme';
 
 import { playSelectionHaptic } from './haptics';
 import { Icon } from './icon';
@@ -16,11 +16,14 @@ const KEY_ROWS: KeypadKey[][] = [
   [...DIGIT_KEYS.slice(5), 'half'],
 ];
 
+const MAX_KEYPAD_HEIGHT = 138;
+
 interface KeypadProps {
   onKeyPress: (key: KeypadKey) => void;
   allowsHalf?: boolean;
 }
 
+/** Its keys grow into the free height of the form. */
 export function Keypad({ onKeyPress, allowsHalf = true }: KeypadProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
@@ -29,9 +32,9 @@ export function Keypad({ onKeyPress, allowsHalf = true }: KeypadProps): ReactEle
     onKeyPress(key);
   };
   return (
-    <Box gap="optionGap">
+    <Box flexGrow={1} maxHeight={MAX_KEYPAD_HEIGHT} gap="optionGap">
       {KEY_ROWS.map((keys, rowIndex) => (
-        <Box key={rowIndex} flexDirection="row" gap="optionGap">
+        <Box key={rowIndex} flexGrow={1} flexDirection="row" gap="optionGap">
           {keys.map((key) => (
             <Touchable
               key={key}
@@ -58,7 +61,7 @@ export function Keypad({ onKeyPress, allowsHalf = true }: KeypadProps): ReactEle
 const styles = StyleSheet.create({
   key: {
     flex: 1,
-    height: 50,
+    minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.option,

@@ -56,6 +56,7 @@ export function ListRow({
         alignItems="center"
         justifyContent="space-between"
         columnGap="s"
+        rowGap="xs"
       >
         <Box flexShrink={1} gap="xxs">
           <Text
@@ -67,7 +68,7 @@ export function ListRow({
           {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
         </Box>
         {value !== undefined && (
-          <Text color="textMuted" fontSize={15}>
+          <Text color={subtitle === undefined ? 'textMuted' : 'accent'} fontSize={15}>
             {value}
           </Text>
         )}

@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -65,17 +65,27 @@ interface ScrollContentProps extends ContainerProps {
   isDense?: boolean;
   /** Adds the bottom inset, on a screen with neither a footer nor a tab bar. */
   reachesBottomEdge?: boolean;
+  /** Scrolls to the end each time it becomes true. */
+  revealsEnd?: boolean;
 }
 
 export function ScrollContent({
   feltContent,
   isDense,
   reachesBottomEdge,
+  revealsEnd,
   children,
 }: ScrollContentProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    // The native view knows its content size only after the next layout.
+    const frameId = requestAnimationFrame(() => revealsEnd && scrollRef.current?.scrollToEnd());
+    return () => cancelAnimationFrame(frameId);
+  }, [revealsEnd]);
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
+      ref={scrollRef}
       bounces={!feltContent}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
@@ -140,7 +150,7 @@ const styles = StyleSheet.create({
   },
   scrollContainer: { flexGrow: 1 },
   stackedContent: { flexGrow: 1, gap: SPACING.m },
-  denseContent: { gap: SPACING.s, paddingTop: 0, paddingBottom: SPACING.s },
+  denseContent: { gap: SPACING.s, paddingBottom: SPACING.s },
   raisedFooter: {
     borderTopLeftRadius: RADII.header,
     borderTopRightRadius: RADII.header,

@@ -21,7 +21,7 @@ export type DraftError =
         | 'missingCards';
     };
 
-const MISSING_POINTS_KINDS = {
+export const MISSING_POINTS_KINDS = {
   points: 'missingPoints',
   margin: 'missingMargin',
   cards: 'missingCards',

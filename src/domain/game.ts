@@ -30,6 +30,7 @@ export interface Game extends GameDetails {
   createdAt: number;
   updatedAt: number;
   status: GameStatus;
+  /** The first dealer's seat index at creation. Later seating changes do not update it. */
   firstDealerSeat: number;
   /** The dealer of the next round. Always an active player. */
   dealerPlayerId: PlayerId;

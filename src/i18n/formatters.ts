@@ -51,13 +51,19 @@ export const getFormatters = memoize((locale: string): Formatters => {
   const getDateFormat = memoize(
     (style: DateStyle) => new Intl.DateTimeFormat(locale, DATE_STYLES[style]),
   );
-  const formatNumber = (value: number): string =>
-    Number.isNaN(value) ? NO_VALUE : numberFormat.format(value).replace('-', MINUS_SIGN);
-  const formatDate = (timestamp: number, style: DateStyle): string =>
-    getDateFormat(style).format(timestamp);
+  const formatSignedNumber = (value: number, plusSign: string): string => {
+    const magnitude = numberFormat.format(Math.abs(value));
+    return magnitude === '0' ? magnitude : `${value > 0 ? plusSign : MINUS_SIGN}${magnitude}`;
+  };
+
+  const formatDate = (timestamp: number, style: DateStyle): string => {
+    const text = getDateFormat(style).format(timestamp);
+    // French writes the first of a month as an ordinal, which Intl does not.
+    return locale.startsWith('fr') ? text.replace(/\b1(?=\s\p{L}{3})/u, '1er') : text;
+  };
   return {
-    formatNumber,
-    formatAverageScore: (value) => (value > 0 ? '+' : '') + formatNumber(value),
+    formatNumber: (value) => (Number.isNaN(value) ? NO_VALUE : formatSignedNumber(value, '')),
+    formatAverageScore: (value) => formatSignedNumber(value, '+'),
     formatRate: (count, sampleSize) =>
       sampleSize === 0 ? NO_VALUE : percentageFormat.format(count / sampleSize),
     formatDate,

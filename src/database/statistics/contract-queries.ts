@@ -23,10 +23,10 @@ export const selectLongestStreak = defineStatisticsQuery<StreakRecord>(`
       taker_id,
       point_margin >= 0 AS is_won,
       sum(point_margin < 0) OVER (
-        PARTITION BY taker_id ORDER BY games.created_at, games.rowid, round_index
+        PARTITION BY taker_id ORDER BY created_at, game_id, round_index
         ROWS UNBOUNDED PRECEDING
       ) AS lost_count
-    FROM rounds JOIN games ON games.id = rounds.game_id
+    FROM rounds
     WHERE point_margin IS NOT NULL AND ${IS_MATCHING_CONTRACT}
   )
   SELECT taker_id AS playerId, count(*) AS length

@@ -11,7 +11,7 @@ function defineRoundRecordQuery(
     SELECT player_id AS playerId, game_id AS gameId, id AS roundId, contract, delta, created_at AS createdAt
     FROM rounds JOIN round_deltas ON round_row_id = rounds.row_id
     WHERE ${playerCondition} AND contract IS NOT NULL AND ${MATCHES_FILTER}
-    ORDER BY delta ${deltaOrder}, created_at, round_index LIMIT 1
+    ORDER BY delta ${deltaOrder}, created_at, round_index, dealt_index LIMIT 1
   `);
 }
 

@@ -31,6 +31,7 @@ export const failure = defineMessages({
     },
     missingGame: { title: 'Game not found', message: 'This game has been deleted.' },
     missingRound: { title: 'Round not found', message: 'This round has been deleted.' },
+    details: 'Technical details',
     goHome: 'Back to Home',
   },
   fr: {
@@ -64,6 +65,7 @@ export const failure = defineMessages({
     },
     missingGame: { title: 'Partie introuvable', message: 'Cette partie a été supprimée.' },
     missingRound: { title: 'Donne introuvable', message: 'Cette donne a été supprimée.' },
+    details: 'Détails techniques',
     goHome: 'Retour à l’accueil',
   },
 });

@@ -75,7 +75,7 @@ export const summary = defineMessages({
       longestLead: 'Le plus de donnes en tête',
     },
     rematch: 'Revanche',
-    rematchHint: 'Même table, mêmes règles, {{name}} distribue',
+    rematchHint: 'Même table, {{name}} distribue',
     pdf: 'Feuille de marque',
     pdfHint: 'Toutes les donnes, en PDF à imprimer',
     total: 'Total',

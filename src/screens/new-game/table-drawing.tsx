@@ -3,14 +3,17 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/avatar';
 import { FeltBackground } from '@/components/felt-background';
-import { IconButton } from '@/components/icon-button';
+import { Icon } from '@/components/icon';
 import { Box, FITTED_TEXT_PROPS, Text } from '@/components/primitives';
+import { Touchable } from '@/components/touchable';
 import { MAX_DEALT_PLAYER_COUNT, MIN_ACTIVE_PLAYER_COUNT } from '@/domain/limits';
 import type { PlayerId } from '@/domain/player';
 import type { PlayerWithInitials } from '@/domain/player-initials';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/theme';
 
 import { useSettings } from '../shared/use-settings';
 
@@ -97,16 +100,29 @@ export function TableDrawing({
           </Box>
         ))}
       </Box>
-      <Box position="absolute" top={-4} right={-8}>
-        <IconButton
-          icon={isClockwise ? RotateCw : RotateCcw}
-          color="textMuted"
-          label={t(`seating.direction.${dealDirection}`)}
-          onPress={() =>
-            updateSettings({ dealDirection: isClockwise ? 'counterclockwise' : 'clockwise' })
-          }
-        />
-      </Box>
+      <Touchable
+        aria-label={t(`seating.direction.${dealDirection}`)}
+        onPress={() =>
+          updateSettings({ dealDirection: isClockwise ? 'counterclockwise' : 'clockwise' })
+        }
+        style={styles.directionButton}
+      >
+        <Icon icon={isClockwise ? RotateCw : RotateCcw} color="accent" size={18} />
+        <Text variant="smallStrong" color="accent" allowFontScaling={false}>
+          {t('seating.directionCaption')}
+        </Text>
+      </Touchable>
     </Box>
   );
 }
+
+const styles = StyleSheet.create({
+  directionButton: {
+    position: 'absolute',
+    top: 0,
+    right: -SPACING.s,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+  },
+});

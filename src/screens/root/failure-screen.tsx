@@ -50,6 +50,7 @@ export function FailureScreen({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { runningTaskName, runTask } = useExclusiveTask<'share'>();
+  const [showsDetails, setShowsDetails] = useState(false);
   const [shareError, setShareError] = useState<DisplayableError | null>(null);
   const shareFiles = async (): Promise<void> =>
     setShareError(getResultError(await shareDatabaseFiles(services)));
@@ -71,9 +72,18 @@ export function FailureScreen({
             onPress={() => runTask('share', shareFiles)}
           />
           <ErrorBanner error={shareError} />
-          <Text variant="small" textAlign="center" marginTop="m" numberOfLines={3} selectable>
-            {details}
-          </Text>
+          {showsDetails ? (
+            <Text variant="small" textAlign="center" marginTop="m" selectable>
+              {details}
+            </Text>
+          ) : (
+            <Button
+              label={t('failure.details')}
+              variant="text"
+              isCompact
+              onPress={() => setShowsDetails(true)}
+            />
+          )}
         </EmptyState>
       </ScrollContent>
     </SafeAreaView>

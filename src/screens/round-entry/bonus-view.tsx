@@ -25,6 +25,7 @@ interface BonusViewProps {
   bonuses: Bonuses;
   /** `null` while the round is incomplete. */
   preview: ContractPreview | null;
+  revealsBreakdown: boolean;
   onUpdateDraft: UpdateDraft;
   onClose: () => void;
 }
@@ -39,6 +40,7 @@ export function BonusView({
   rules,
   bonuses,
   preview,
+  revealsBreakdown,
   onUpdateDraft,
   onClose,
 }: BonusViewProps): ReactElement {
@@ -61,7 +63,7 @@ export function BonusView({
           />
         )}
       </ScreenHeader>
-      <ScrollContent>
+      <ScrollContent revealsEnd={revealsBreakdown}>
         <BonusFields
           players={lineup.dealtPlayerIds.map(entry.getPlayer)}
           bonuses={bonuses}

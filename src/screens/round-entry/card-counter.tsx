@@ -37,9 +37,12 @@ function OudlerToggle({ oudler, isChecked, onToggle }: OudlerToggleProps): React
       aria-label={t('roundEntry.counter.oudler', { name: t(`tarot.oudlers.${oudler}`) })}
       aria-checked={isChecked}
       onPress={onToggle}
-      style={[styles.oudler, { backgroundColor: isChecked ? colors.accent : colors.transparent }]}
+      style={[
+        styles.oudler,
+        { backgroundColor: isChecked ? colors.accent : colors.surfaceVariant },
+      ]}
     >
-      <Svg width={42} height={70} viewBox="-52 -85 104 174" opacity={isChecked ? 1 : 0.5}>
+      <Svg width={42} height={70} viewBox="-52 -85 104 174" opacity={isChecked ? 1 : 0.65}>
         <OudlerCard oudler={oudler} />
       </Svg>
     </Touchable>

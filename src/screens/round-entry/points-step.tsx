@@ -47,38 +47,40 @@ export function PointsStep({
     onUpdateDraft((draft) => setDraftPoints(draft, input));
   const fieldProps = { takerPoints, isInvalid: !resolution.ok, onChange: setPoints };
   return (
-    <Box marginTop="xxs">
-      <Box flexDirection="row" gap="optionGap">
-        <Box
-          flex={1}
-          role="radiogroup"
-          aria-label={t(`roundEntry.modes.${points.mode}.title`)}
-          flexDirection="row"
-          gap="optionGap"
-        >
-          {points.mode === 'margin' ? (
-            <MarginFields {...fieldProps} input={points} />
+    <>
+      <Box marginTop="xxs" gap="optionGap">
+        <Box flexDirection="row" gap="optionGap">
+          <Box
+            flex={1}
+            role="radiogroup"
+            aria-label={t(`roundEntry.modes.${points.mode}.title`)}
+            flexDirection="row"
+            gap="optionGap"
+          >
+            {points.mode === 'margin' ? (
+              <MarginFields {...fieldProps} input={points} />
+            ) : (
+              <SideFields {...fieldProps} input={points} oudlers={oudlers} />
+            )}
+          </Box>
+          <PointsModeSwitch
+            mode={points.mode}
+            onChange={(mode) => setPoints(createPointsInput(mode, takerPoints, threshold))}
+          />
+        </Box>
+        <Box minHeight={16} justifyContent="center">
+          {resolution.ok ? (
+            <PointsGauge takerPoints={takerPoints} threshold={threshold} />
           ) : (
-            <SideFields {...fieldProps} input={points} oudlers={oudlers} />
+            <FieldError message={getErrorMessage(t, resolution.error)} />
           )}
         </Box>
-        <PointsModeSwitch
-          mode={points.mode}
-          onChange={(mode) => setPoints(createPointsInput(mode, takerPoints, threshold))}
-        />
-      </Box>
-      <Box minHeight={26} justifyContent="center">
-        {resolution.ok ? (
-          <PointsGauge takerPoints={takerPoints} threshold={threshold} />
-        ) : (
-          <FieldError message={getErrorMessage(t, resolution.error)} />
-        )}
       </Box>
       {points.mode === 'cards' ? (
         <CardCounter input={points} onChange={setPoints} />
       ) : (
         <Keypad onKeyPress={(key) => onUpdateDraft((draft) => applyKeyToDraft(draft, key))} />
       )}
-    </Box>
+    </>
   );
 }

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Banner } from '@/components/banner';
 import { Screen, ScrollContent } from '@/components/screen';
+import { MISSING_POINTS_KINDS } from '@/domain/draft-resolution';
 import { calculatePousseMultiplier } from '@/domain/pousse';
 import {
   type DraftContext,
@@ -39,7 +40,7 @@ export function RoundForm({
   notice,
 }: RoundFormProps): ReactElement {
   const submission = useRoundSubmission(entry, hasUnsavedChanges);
-  const [showsBonuses, setShowsBonuses] = useState(false);
+  const [view, setView] = useState<'steps' | 'bonuses' | 'breakdown'>('steps');
   const draft = reconcileDraft(rawDraft, context);
   const lineup = getDraftLineup(draft, context);
   const pousseMultiplier = calculatePousseMultiplier(
@@ -48,12 +49,14 @@ export function RoundForm({
     context.rules,
   );
   const preview = previewDraft(draft, context, pousseMultiplier);
+  const needsOnlyPoints =
+    !preview.ok && preview.error.kind === MISSING_POINTS_KINDS[draft.points.mode];
   const updateDraft: UpdateDraft = (getNextDraft) =>
     onUpdateRawDraft((current) => getNextDraft(reconcileDraft(current, context)));
 
   return (
     <Screen variant="modal">
-      {showsBonuses ? (
+      {view !== 'steps' ? (
         <BonusView
           entry={entry}
           lineup={lineup}
@@ -61,7 +64,8 @@ export function RoundForm({
           bonuses={draft.bonuses}
           preview={preview.ok ? preview.value.contract : null}
           onUpdateDraft={updateDraft}
-          onClose={() => setShowsBonuses(false)}
+          revealsBreakdown={view === 'breakdown'}
+          onClose={() => setView('steps')}
         />
       ) : (
         <>
@@ -73,7 +77,7 @@ export function RoundForm({
             onUpdateDraft={updateDraft}
             onDeleteRound={submission.deleteRound}
           />
-          <ScrollContent isDense>
+          <ScrollContent isDense revealsEnd={needsOnlyPoints}>
             {notice !== undefined && <Banner message={notice} />}
             {draft.isPassed ? (
               <PassedNotice entry={entry} rules={context.rules} onUpdateDraft={updateDraft} />
@@ -84,7 +88,7 @@ export function RoundForm({
                 context={context}
                 getPlayer={entry.getPlayer}
                 onUpdateDraft={updateDraft}
-                onOpenBonuses={() => setShowsBonuses(true)}
+                onOpenBonuses={() => setView('bonuses')}
               />
             )}
           </ScrollContent>
@@ -95,8 +99,8 @@ export function RoundForm({
         lineup={lineup}
         preview={preview}
         submission={submission}
-        showsDetails={showsBonuses}
-        onToggleDetails={() => setShowsBonuses(!showsBonuses)}
+        showsDetails={view !== 'steps'}
+        onToggleDetails={() => setView(view === 'steps' ? 'breakdown' : 'steps')}
       />
       {submission.discardSheet}
     </Screen>

@@ -43,6 +43,7 @@ function DeltaColumns({ players, deltas }: { players: Player[]; deltas: Deltas }
             aria-label={delta === undefined ? name : `${name} ${formatScore(delta)}`}
             flex={1}
             minHeight={38}
+            paddingHorizontal="xxs"
             alignItems="center"
           >
             <Text variant="small" {...FITTED_TEXT_PROPS}>

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit/array';
-import { useSetAtom } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
+import Sigma from 'lucide-react-native/icons/sigma';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/avatar';
 import { fitFontSize } from '@/components/font-fitting';
 import { playSelectionHaptic } from '@/components/haptics';
+import { Icon } from '@/components/icon';
 import { Box, FITTED_TEXT_PROPS, Text } from '@/components/primitives';
 import { Touchable } from '@/components/touchable';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
@@ -16,10 +18,32 @@ import { calculateTotals, getLeaderIds } from '@/domain/ranking';
 import { getPlayerStatus } from '@/domain/seating';
 import { formatScore } from '@/i18n/formatters';
 import { selectDraftTakerAtom } from '@/state/drafts';
+import { settingsAtom } from '@/state/settings';
 import { SPACING } from '@/theme/theme';
 
 import { RollingTotal } from './rolling-total';
 import type { Table } from './use-table';
+
+function ModeIndicator({ width }: { width: number }): ReactElement {
+  const { t } = useTranslation();
+  const { scoreboardMode } = useAtomValue(settingsAtom);
+  return (
+    <Box width={width} alignItems="center" justifyContent="flex-end" paddingBottom="l">
+      {scoreboardMode === 'runningTotals' && (
+        <Box
+          accessible
+          role="img"
+          aria-label={t('scoreboard.runningTotals')}
+          padding="xs"
+          borderRadius="badge"
+          backgroundColor="headerOverlay"
+        >
+          <Icon icon={Sigma} color="highlight" size={16} />
+        </Box>
+      )}
+    </Box>
+  );
+}
 
 export function PlayerHeaders({ game, table }: { game: Game; table: Table }): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +57,7 @@ export function PlayerHeaders({ game, table }: { game: Game; table: Table }): Re
   const leaderIds = getLeaderIds(totals, game.rounds.length);
   const totalFontSize = fitFontSize(
     totals.map(({ total }) => formatScore(total)),
-    columnWidth,
+    columnWidth - 2,
     {
       min: 7,
       max: (layout.labelStyle === 'stacked' ? 18 : 24) * textScale,
@@ -61,11 +85,8 @@ export function PlayerHeaders({ game, table }: { game: Game; table: Table }): Re
   };
 
   return (
-    <Box
-      flexDirection="row"
-      height={layout.headerHeight}
-      style={{ paddingLeft: layout.labelWidth }}
-    >
+    <Box flexDirection="row" height={layout.headerHeight}>
+      <ModeIndicator width={layout.labelWidth} />
       {columnSeats.map((seat, columnIndex) => {
         const player = getPlayer(seat.playerId);
         const total = totals[columnIndex]?.total ?? 0;

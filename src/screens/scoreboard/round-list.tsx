@@ -14,6 +14,9 @@ import { buildScoreboardRows, type ScoreboardRow } from './scoreboard-rows';
 import { SubtotalRow } from './subtotal-row';
 import type { Table } from './use-table';
 
+/** The number of later rows kept in view below the highlighted one. */
+const CONTEXT_ROW_COUNT = 2;
+
 /**
  * The list is inverted so that scroll offset 0 is the last round: opening a long game mounts and
  * measures only the rows on screen.
@@ -32,20 +35,14 @@ export function RoundList({ game, table }: { game: Game; table: Table }): ReactE
   const lastRoundId = game.rounds.at(-1)?.id;
   const hasNewRound = game.rounds.length > initialRounds.length;
   const highlightedRoundId = hasNewRound ? lastRoundId : (linkedRoundId ?? lastRoundId);
-  const highlightedIndex = Math.max(
-    0,
-    rows.findIndex((row) => row.key === highlightedRoundId),
-  );
+  const highlightedIndex = rows.findIndex((row) => row.key === highlightedRoundId);
+  const scrollOffset = Math.max(0, highlightedIndex - CONTEXT_ROW_COUNT) * rowHeight;
 
   useEffect(() => {
     if (isMeasured) {
-      listRef.current?.scrollToIndex({
-        index: highlightedIndex,
-        viewPosition: 0.5,
-        animated: false,
-      });
+      listRef.current?.scrollToOffset({ offset: scrollOffset, animated: false });
     }
-  }, [isMeasured, highlightedIndex, highlightedRoundId]);
+  }, [isMeasured, scrollOffset, highlightedRoundId]);
 
   const openRound = (roundId: RoundId): void =>
     pushRoute(`/game/${gameId}/round?mode=edit&roundId=${roundId}`);

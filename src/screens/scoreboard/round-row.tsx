@@ -87,7 +87,7 @@ export const RoundRow = memo(function RoundRow({
             key={playerId}
             cellRole={getCellRole(round, playerId)}
             score={scores[playerId] ?? 0}
-            delta={round.deltas[playerId] ?? 0}
+
             width={layout.columnWidth}
             fontSize={fontSize}
           />

@@ -15,8 +15,6 @@ export type CellRole = 'taker' | 'partner' | 'other' | 'dead' | 'absent';
 interface ScoreCellProps {
   cellRole: CellRole;
   score: number;
-  /** Its sign gives the colour of a taker's or partner's cell. */
-  delta: number;
   width: number;
   fontSize: number;
 }
@@ -38,13 +36,7 @@ export function getCellFontSize(
 }
 
 /** Uses React Native's own primitives: a screen mounts over a hundred cells. */
-export function ScoreCell({
-  cellRole,
-  score,
-  delta,
-  width,
-  fontSize,
-}: ScoreCellProps): ReactElement {
+export function ScoreCell({ cellRole, score, width, fontSize }: ScoreCellProps): ReactElement {
   const { colors } = useAppTheme();
   if (cellRole !== 'taker' && cellRole !== 'partner') {
     return (
@@ -56,7 +48,7 @@ export function ScoreCell({
       </Text>
     );
   }
-  const { background, foreground } = TONE_COLORS[getScoreTone(delta)];
+  const { background, foreground } = TONE_COLORS[getScoreTone(score)];
   const pillColors =
     cellRole === 'taker'
       ? { backgroundColor: colors[background], borderColor: colors[background] }

@@ -25,7 +25,7 @@ const TRAILING_PADDING = 4;
 
 function getLabelStyle(columnCount: number, textScale: number): ScoreboardLayout['labelStyle'] {
   const scaledColumnCount = columnCount * textScale;
-  if (scaledColumnCount < 5) {
+  if (scaledColumnCount < 5 && textScale <= 1.5) {
     return 'spelled';
   }
   return scaledColumnCount < 6 ? 'inline' : 'stacked';
@@ -59,7 +59,7 @@ export function calculateScoreboardLayout(
   };
 }
 
-/** Seat order, except that active players come first once the table scrolls sideways. */
+/** Seat order, except that active players come first beyond 8 columns. */
 export function getColumnSeats(seats: Seat[]): Seat[] {
   return seats.length > MAX_FITTING_COLUMN_COUNT
     ? partition(seats, (seat) => seat.state === 'active').flat()

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/avatar';
+import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
 import { Box } from '@/components/primitives';
 import type { Player, PlayerId } from '@/domain/player';
@@ -26,6 +27,16 @@ export function PlayerPicker({
   const players = useAtomValue(playersAtom).filter(
     ({ id, archived }) => !archived && !excludedPlayerIds.includes(id),
   );
+  if (players.length === 0) {
+    return (
+      <Button
+        label={t('players.newPlayer')}
+        icon={Plus}
+        variant="secondary"
+        onPress={onNewPlayer}
+      />
+    );
+  }
   return (
     <Box flexDirection="row" flexWrap="wrap" gap="optionGap">
       {addInitials(players).map((player) => (

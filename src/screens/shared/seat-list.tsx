@@ -13,6 +13,8 @@ import type { PlayerId } from '@/domain/player';
 
 import { type SeatListItem, SeatRow } from './seat-row';
 
+const DRAGGED_CELL_STYLE = { opacity: 1 };
+
 interface SeatListProps {
   items: SeatListItem[];
   getMenuItems: (item: SeatListItem) => MenuItem[];
@@ -47,6 +49,8 @@ export function SeatList({
         )}
         onReorder={({ from, to }) => onMove(from, to)}
         panGesture={panGesture}
+        shouldUpdateActiveItem
+        cellAnimations={DRAGGED_CELL_STYLE}
         initialNumToRender={MAX_SEAT_COUNT}
         ListHeaderComponent={header}
         ListFooterComponent={footer}

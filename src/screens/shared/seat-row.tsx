@@ -1,7 +1,7 @@
 import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { useReorderableDrag } from 'react-native-reorderable-list';
+import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 
 import { Avatar } from '@/components/avatar';
 import { Badge } from '@/components/badge';
@@ -31,12 +31,17 @@ export function SeatRow({
 }): ReactElement {
   const { player, status, badges, quickAction } = item;
   const startDrag = useReorderableDrag();
+  const isDragged = useIsActive();
   const handleDragStart = (): void => {
     playSelectionHaptic();
     startDrag();
   };
   return (
-    <Box flexDirection="row" alignItems="center">
+    <Box
+      flexDirection="row"
+      alignItems="center"
+      backgroundColor={isDragged ? 'accentContainer' : 'surface'}
+    >
       <Touchable
         aria-label={[player.name, ...badges.map(({ label }) => label)].join(', ')}
         onPress={onPress}

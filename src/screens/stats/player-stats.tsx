@@ -8,6 +8,7 @@ import { formatScore, NO_VALUE } from '@/i18n/formatters';
 
 import { ContractSuccessCard, OudlerSuccessCard } from './contract-cards';
 import { CumulativeScoreCard } from './cumulative-score-card';
+import { LeaderboardPositions } from './leaderboard-positions';
 import { LockedCards } from './locked-cards';
 import { RelationSection } from './relation-section';
 import { BonusSection, RoleSection, TakerSection } from './role-sections';
@@ -16,12 +17,18 @@ import { StatTiles } from './stat-tiles';
 
 interface PlayerStatsProps {
   overview: PlayerOverview;
+  players: PlayerOverview[];
   /** `null` without Premium. */
   details: PlayerStatistics | null;
   getPlayer: GetPlayer;
 }
 
-export function PlayerStats({ overview, details, getPlayer }: PlayerStatsProps): ReactElement {
+export function PlayerStats({
+  overview,
+  players,
+  details,
+  getPlayer,
+}: PlayerStatsProps): ReactElement {
   const { t } = useTranslation();
   const { gameCount, winCount, averageFinalScore } = overview;
   return (
@@ -41,7 +48,7 @@ export function PlayerStats({ overview, details, getPlayer }: PlayerStatsProps):
           {t('stats.finishedSample', { count: overview.finishedGameCount })}
         </Text>
       </Box>
-      {details ? (
+      {details && (
         <>
           <CumulativeScoreCard
             player={getPlayer(overview.playerId)}
@@ -72,9 +79,9 @@ export function PlayerStats({ overview, details, getPlayer }: PlayerStatsProps):
           />
           <BonusSection roles={details.roles} />
         </>
-      ) : (
-        <LockedCards cardNames={['progress', 'contracts', 'rivals']} />
       )}
+      <LeaderboardPositions overview={overview} players={players} />
+      {!details && <LockedCards cardNames={['progress', 'contracts', 'rivals']} />}
     </>
   );
 }

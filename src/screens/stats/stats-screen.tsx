@@ -57,7 +57,12 @@ function StatsContent(): ReactElement {
   }
   const overview = players.find((player) => player.playerId === playerId);
   return overview ? (
-    <PlayerStats overview={overview} details={playerDetails} getPlayer={getPlayer} />
+    <PlayerStats
+      overview={overview}
+      players={players}
+      details={playerDetails}
+      getPlayer={getPlayer}
+    />
   ) : (
     <NoStatistics />
   );

@@ -65,10 +65,12 @@ export function Podium({ ranking, getPlayer, isAnimated }: PodiumProps): ReactEl
             />
             <Text
               variant="bodyStrong"
-              fontSize={15}
+              fontSize={fitFontSize([player.name], STEP_WIDTH, { min: 12, max: 15 })}
               color="onHeader"
               marginVertical="xs"
+              textAlign="center"
               {...FITTED_TEXT_PROPS}
+              numberOfLines={2}
             >
               {player.name}
             </Text>

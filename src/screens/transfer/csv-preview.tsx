@@ -1,8 +1,10 @@
+import FileX from 'lucide-react-native/icons/file-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorBanner } from '@/components/banner';
 import { RowGroup } from '@/components/card';
+import { EmptyState } from '@/components/empty-state';
 import { OptionGroup } from '@/components/option-group';
 import { Text } from '@/components/primitives';
 import { ScrollContent } from '@/components/screen';
@@ -32,17 +34,29 @@ export function CsvPreview({ sheet }: { sheet: ScoreSheet }): ReactElement {
   if (!transfer.ok) {
     return (
       <ScrollContent reachesBottomEdge>
-        <ErrorBanner error={transfer.error} />
-        {rowModeField}
+        <EmptyState
+          icon={FileX}
+          title={t('transfer.preview.invalidSheetTitle')}
+          message={t('transfer.preview.invalidSheetMessage')}
+        >
+          <ErrorBanner error={transfer.error} />
+          {rowModeField}
+        </EmptyState>
       </ScrollContent>
     );
   }
   return (
-    <GamePreview transfer={transfer.value} isCsv>
+    <GamePreview
+      transfer={transfer.value}
+      isCsv
+      newGameFields={
+        <RowGroup>
+          <DateRow label={t('transfer.preview.date')} value={createdAt} onChange={setCreatedAt} />
+        </RowGroup>
+      }
+    >
       {rowModeField}
-      <RowGroup>
-        <DateRow label={t('transfer.preview.date')} value={createdAt} onChange={setCreatedAt} />
-      </RowGroup>
+
       {sheet.totalRowNumber !== null && (
         <Text variant="caption" paddingHorizontal="xs">
           {t('transfer.preview.totalRow', { rowNumber: sheet.totalRowNumber })}

@@ -22,9 +22,16 @@ interface GamePreviewProps {
   isCsv: boolean;
   /** Questions that are specific to the source. */
   children?: ReactNode;
+  /** Shown only if the import creates a game. */
+  newGameFields?: ReactNode;
 }
 
-export function GamePreview({ transfer, isCsv, children }: GamePreviewProps): ReactElement {
+export function GamePreview({
+  transfer,
+  isCsv,
+  children,
+  newGameFields,
+}: GamePreviewProps): ReactElement {
   const { t } = useTranslation();
   const { formatGameName } = useFormatters();
   const { handleResult } = useToast();
@@ -44,7 +51,7 @@ export function GamePreview({ transfer, isCsv, children }: GamePreviewProps): Re
     <>
       <ScrollContent>
         <TitleBlock
-          title={formatGameName(transfer.game)}
+          title={formatGameName(action.kind === 'insert' ? transfer.game : action.match.localGame)}
           subtitle={describeGameSize(t, transfer.game)}
         />
         {plan.match && (
@@ -56,6 +63,7 @@ export function GamePreview({ transfer, isCsv, children }: GamePreviewProps): Re
           />
         )}
         {children}
+        {action.kind === 'insert' && newGameFields}
         <PlayerMappingList transfer={transfer} plan={plan} onChange={setChosenMapping} />
       </ScrollContent>
       <Footer>
