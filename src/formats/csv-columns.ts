@@ -7,6 +7,8 @@ import { getSearchKey } from '@/domain/text';
 import {
   CSV_DETAIL_COLUMNS,
   type CsvDetailColumn,
+  isAnnotationHeader,
+  isBlankCell,
   parseNumberCell,
   unescapeCsvName,
 } from './csv-cells';
@@ -29,33 +31,41 @@ const DETAIL_COLUMN_NAMES: Record<CsvDetailColumn, string[]> = {
   points: ['points'],
 };
 
-/** A column with one of these names is ignored, unless it holds scores. */
-const ANNOTATION_COLUMN_PATTERN =
-  /^(total|sum|somme|date|notes?|comments?|commentaires?|remarques?)$/;
+/** A column such as "Total" with no score other than 0, or any column with only text. */
+function isAnnotationColumn(headerCell: string, cells: string[]): boolean {
+  if (isAnnotationHeader(headerCell)) {
+    return cells.every((cell) => (parseNumberCell(cell) ?? 0) === 0);
+  }
+  const filledCells = cells.filter((cell) => !isBlankCell(cell));
+  // A single text cell may be a mistyped score, which is reported instead.
+  return filledCells.length > 1 && filledCells.every((cell) => !/\d/.test(cell));
+}
 
 export function readCsvColumns({ header, rows }: CsvTable): Result<CsvColumns, CsvError> {
   const detailIndexes: CsvColumns['detailIndexes'] = {};
   const playerColumns: CsvColumns['players'] = [];
+  const getColumnCells = (columnIndex: number): string[] =>
+    rows.map(({ cells }) => cells[columnIndex] ?? '');
 
-  header.cells.forEach((cell, columnIndex) => {
+  for (const [columnIndex, cell] of header.cells.entries()) {
     const key = getSearchKey(cell);
     // Only the first column of a name is a detail: a later "Points" is a player.
     const detailColumn = CSV_DETAIL_COLUMNS.find(
       (column) => !(column in detailIndexes) && DETAIL_COLUMN_NAMES[column].includes(key),
     );
-    const isAnnotation =
-      ANNOTATION_COLUMN_PATTERN.test(key) &&
-      !rows.some(({ cells }) => parseNumberCell(cells[columnIndex] ?? ''));
     if (detailColumn) {
       detailIndexes[detailColumn] = columnIndex;
-    } else if (cell !== '' && !isAnnotation) {
+    } else if (cell !== '' && !isAnnotationColumn(cell, getColumnCells(columnIndex))) {
       playerColumns.push({
         id: createPlaceholderPlayerId(playerColumns.length),
         name: unescapeCsvName(cell),
         columnIndex,
       });
     }
-  });
+    if (playerColumns.length > MAX_SEAT_COUNT) {
+      return createFailure({ kind: 'tooManySeats', limit: MAX_SEAT_COUNT });
+    }
+  }
 
   // Hand-made sheets number their rounds in an untitled column before the first player.
   const precedingIndex = (playerColumns[0]?.columnIndex ?? 0) - 1;
@@ -65,9 +75,6 @@ export function readCsvColumns({ header, rows }: CsvTable): Result<CsvColumns, C
 
   if (playerColumns.length < MIN_ACTIVE_PLAYER_COUNT) {
     return createFailure({ kind: 'csvHeaderMissing' });
-  }
-  if (playerColumns.length > MAX_SEAT_COUNT) {
-    return createFailure({ kind: 'tooManySeats', limit: MAX_SEAT_COUNT });
   }
   const players = validatePlayerNames(playerColumns);
   return players.ok ? createSuccess({ detailIndexes, players: players.value }) : players;

@@ -13,6 +13,6 @@ export type CsvError =
   | CsvCellError
   | { kind: 'csvHeaderMissing' }
   | { kind: 'csvUnbalancedRow'; rowNumber: number; sum: number }
-  | { kind: 'csvInconsistentRow' | 'csvWrongTotal'; rowNumber: number }
+  | { kind: 'csvInconsistentRow' | 'csvUnbalancedQuote' | 'csvWrongTotal'; rowNumber: number }
   | { kind: 'invalidImportedName' | 'repeatedImportedName'; name: string }
   | { kind: 'tooManySeats' | 'tooManyRounds'; limit: number };

@@ -2,9 +2,11 @@ import { compact, sortBy } from 'es-toolkit/array';
 import { parse } from 'papaparse';
 
 import { MIN_ACTIVE_PLAYER_COUNT } from '@/domain/limits';
+import { createFailure, createSuccess, type Result } from '@/domain/result';
 import { normalizeText } from '@/domain/text';
 
 import { isBlankCell } from './csv-cells';
+import type { CsvError } from './csv-error';
 
 export interface CsvRow {
   /** As a spreadsheet numbers it: from 1, empty rows included. */
@@ -21,12 +23,28 @@ export interface CsvTable {
 const DELIMITERS = [',', ';', '\t'];
 /** The header must be among this many first rows. */
 const HEADER_SEARCH_ROW_COUNT = 50;
-const NUMERIC_CELL_PATTERN = /^[+\-−]?\d[\d .,]*$/;
+/** Wider than a valid score, so that a cell such as "(50)" is reported with its row. */
+const NUMERIC_CELL_PATTERN = /^[+\-−–(]? ?\d[\d .,]*[)-]?$/;
 
-function parseRows(text: string, delimiter: string, maxRowCount = 0): CsvRow[] {
-  return parse<string[]>(text, { delimiter, newline: '\n', preview: maxRowCount })
-    .data.map((cells, rowIndex) => ({ rowNumber: rowIndex + 1, cells: cells.map(normalizeText) }))
-    .filter(({ cells }) => cells.some((cell) => cell !== ''));
+interface ParsedRows {
+  rows: CsvRow[];
+  /** The first row with an unbalanced quote, whose cell absorbs the rows after it. */
+  malformedRowNumber: number | null;
+}
+
+function parseRows(text: string, delimiter: string, maxRowCount = 0): ParsedRows {
+  const { data, errors } = parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    preview: maxRowCount,
+  });
+  const malformedRowIndex = errors.find(({ type }) => type === 'Quotes')?.row;
+  return {
+    rows: data
+      .map((cells, rowIndex) => ({ rowNumber: rowIndex + 1, cells: cells.map(normalizeText) }))
+      .filter(({ cells }) => cells.some((cell) => cell !== '')),
+    malformedRowNumber: malformedRowIndex === undefined ? null : malformedRowIndex + 1,
+  };
 }
 
 function countTextCells({ cells }: CsvRow): number {
@@ -37,14 +55,16 @@ function hasScores({ cells }: CsvRow): boolean {
   return cells.filter((cell) => NUMERIC_CELL_PATTERN.test(cell)).length >= 2;
 }
 
-/** The first row of names that a row of scores follows, or that ends the file. */
+function hasNames(row: CsvRow): boolean {
+  return countTextCells(row) >= MIN_ACTIVE_PLAYER_COUNT;
+}
+
+/** The first row of names that scores follow before any other names, or that ends the file. */
 function findHeader(rows: CsvRow[]): CsvRow | undefined {
-  return rows.find((row, rowIndex) => {
-    const nextRow = rows[rowIndex + 1];
-    return (
-      countTextCells(row) >= MIN_ACTIVE_PLAYER_COUNT &&
-      (nextRow === undefined || hasScores(nextRow))
-    );
+  const tableRows = rows.filter((row) => hasNames(row) || hasScores(row));
+  return tableRows.find((row, rowIndex) => {
+    const nextRow = tableRows[rowIndex + 1];
+    return hasNames(row) && (nextRow === undefined || hasScores(nextRow));
   });
 }
 
@@ -52,10 +72,10 @@ function findHeader(rows: CsvRow[]): CsvRow | undefined {
  * Uses the delimiter that gives the earliest, then widest, header. Papa Parse's own guess counts
  * fields on every row, so a title row or decimal commas mislead it.
  */
-export function readCsvTable(rawText: string): CsvTable | null {
+export function readCsvTable(rawText: string): Result<CsvTable, CsvError> {
   const text = rawText.replace(/\r\n?/g, '\n');
   const candidates = DELIMITERS.map((delimiter) => {
-    const header = findHeader(parseRows(text, delimiter, HEADER_SEARCH_ROW_COUNT));
+    const header = findHeader(parseRows(text, delimiter, HEADER_SEARCH_ROW_COUNT).rows);
     return header && { delimiter, header };
   });
   const [bestCandidate] = sortBy(compact(candidates), [
@@ -63,11 +83,11 @@ export function readCsvTable(rawText: string): CsvTable | null {
     ({ header }): number => -countTextCells(header),
   ]);
   if (!bestCandidate) {
-    return null;
+    return createFailure({ kind: 'csvHeaderMissing' });
   }
   const { delimiter, header } = bestCandidate;
-  return {
-    header,
-    rows: parseRows(text, delimiter).filter(({ rowNumber }) => rowNumber > header.rowNumber),
-  };
+  const { rows, malformedRowNumber } = parseRows(text, delimiter);
+  return malformedRowNumber === null
+    ? createSuccess({ header, rows: rows.filter(({ rowNumber }) => rowNumber > header.rowNumber) })
+    : createFailure({ kind: 'csvUnbalancedQuote', rowNumber: malformedRowNumber });
 }

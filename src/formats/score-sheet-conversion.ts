@@ -1,9 +1,9 @@
-import { sortBy } from 'es-toolkit/array';
+import { compact, sortBy } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 
 import type { Game } from '@/domain/game';
 import { createPlaceholderPlayerId, type GameTransfer } from '@/domain/game-transfer';
-import { MAX_ACTIVE_PLAYER_COUNT } from '@/domain/limits';
+import { MAX_ACTIVE_PLAYER_COUNT, MAX_ROUND_COUNT } from '@/domain/limits';
 import type { PlayerId } from '@/domain/player';
 import { collectResults, createFailure, createSuccess, type Result } from '@/domain/result';
 import type { ImportedRoundInput } from '@/domain/round';
@@ -70,16 +70,21 @@ function createSeats(playerIds: PlayerId[], rows: ScoreRow[]): Seat[] {
 
 /** Builds a finished game with the official rules and placeholder ids. */
 export function convertScoreSheet(
-  { players, rows }: ScoreSheet,
+  { players, rows, unlabelledTotalRow }: ScoreSheet,
   { rowMode, createdAt }: ScoreSheetOptions,
 ): Result<GameTransfer, CsvError> {
   const playerIds = players.map(({ id }) => id);
-  const deltaRows = rowMode === 'deltas' ? rows : convertTotalsToDeltas(rows);
+  const deltaRows =
+    rowMode === 'deltas' ? rows : convertTotalsToDeltas(compact([...rows, unlabelledTotalRow]));
+  if (deltaRows.length > MAX_ROUND_COUNT) {
+    return createFailure({ kind: 'tooManyRounds', limit: MAX_ROUND_COUNT });
+  }
   const rounds = collectResults(deltaRows.map((row) => convertRowToRound(row, playerIds)));
   if (!rounds.ok) {
     return rounds;
   }
-  const seats = createSeats(playerIds, rows);
+  const seats = createSeats(playerIds, deltaRows);
+  const firstDealerId = rounds.value[0]?.dealerPlayerId;
   const lastDealerId =
     rounds.value.at(-1)?.dealerPlayerId ?? createPlaceholderPlayerId(players.length - 1);
   const game: Game = {
@@ -90,7 +95,7 @@ export function convertScoreSheet(
     createdAt,
     updatedAt: createdAt,
     status: 'finished',
-    firstDealerSeat: 0,
+    firstDealerSeat: firstDealerId ? playerIds.indexOf(firstDealerId) : 0,
     dealerPlayerId: getNextDealerId(seats, lastDealerId),
     seats,
     ruleSetRevisions: [DEFAULT_RULE_SET],

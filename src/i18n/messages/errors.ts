@@ -63,6 +63,7 @@ export const errors = defineMessages({
     csvUnbalancedRow: 'Row {{rowNumber}}: the scores add up to {{sum}} instead of 0.',
     csvInconsistentRow:
       'Row {{rowNumber}}: the taker or partner has no score, or a score has more than 7 digits.',
+    csvUnbalancedQuote: 'Row {{rowNumber}}: a quotation mark is misplaced or never closed.',
     csvWrongTotal: 'Row {{rowNumber}}: these totals do not match the rounds above.',
   },
   fr: {
@@ -132,6 +133,7 @@ export const errors = defineMessages({
     csvUnbalancedRow: 'Ligne {{rowNumber}} : la somme des scores fait {{sum}} au lieu de 0.',
     csvInconsistentRow:
       'Ligne {{rowNumber}} : le preneur ou l’appelé n’a pas de score, ou un score dépasse 7 chiffres.',
+    csvUnbalancedQuote: 'Ligne {{rowNumber}} : un guillemet est mal placé ou jamais refermé.',
     csvWrongTotal: 'Ligne {{rowNumber}} : ces totaux ne correspondent pas aux donnes.',
   },
 });
