@@ -29,7 +29,9 @@ const backupSchema = type({
     color: /^#[0-9A-Fa-f]{6}$/,
     archived: 'boolean',
     createdAt: timestampSchema,
-  }).array(),
+  })
+    .onUndeclaredKey('delete')
+    .array(),
   games: gameEntrySchema.array(),
 });
 

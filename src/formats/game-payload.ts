@@ -39,7 +39,7 @@ const LIMIT_ERRORS: Record<string, GamePayloadError> = {
 
 const exactRuleSetSchema = ruleSetSchema.onDeepUndeclaredKey('reject');
 
-/** Keeps the top-level fields that differ from the official rules. */
+/** Keeps the top-level fields that differ from `DEFAULT_RULE_SET`, which is thus part of the format. */
 function encodeRules(rules: RuleSet): Partial<RuleSet> {
   return pickBy(rules, (value, key) => !isEqual(value, DEFAULT_RULE_SET[key]));
 }

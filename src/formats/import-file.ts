@@ -26,6 +26,9 @@ export type ImportFileError =
 
 type ImportResult = Result<ImportContent, ImportFileError>;
 
+/** Finds the `format` field before parsing, since it selects the size limit. */
+const FORMAT_FIELD_PATTERN = /"format"\s*:\s*"(tarot-[a-z]+)"/;
+
 const envelopeSchema = type({
   format: type.enumerated(GAME_FILE_FORMAT, BACKUP_FORMAT),
   v: 'number',
@@ -59,16 +62,15 @@ export async function decodeImportFile(bytes: Uint8Array): Promise<ImportResult>
   if (text.trim() === '') {
     return createFailure({ kind: 'emptyFile' });
   }
-  const isJson = text.trimStart().startsWith('{');
-  const mayBeBackup = isJson && text.includes(`"${BACKUP_FORMAT}"`);
+  const declaredFormat = FORMAT_FIELD_PATTERN.exec(text)?.[1];
   const sizeCheck = checkFileSize(
     bytes.length,
-    mayBeBackup ? MAX_BACKUP_MEGABYTES : MAX_GAME_FILE_MEGABYTES,
+    declaredFormat === BACKUP_FORMAT ? MAX_BACKUP_MEGABYTES : MAX_GAME_FILE_MEGABYTES,
   );
   if (!sizeCheck.ok) {
     return sizeCheck;
   }
-  if (isJson) {
+  if (declaredFormat !== undefined || text.trimStart().startsWith('{')) {
     return decodeJsonFile(text);
   }
   const sheet = decodeScoreSheet(text);

@@ -7,22 +7,22 @@ import { MAX_ROUND_COUNT, MAX_SEAT_COUNT } from '@/domain/limits';
 
 export const FORMAT_VERSION = 1;
 
-/** The year 2286. */
-const MAX_TIMESTAMP = 1e13;
+/** About 3,000 years on each side of 1970: the user can give a game any date. */
+const MAX_TIMESTAMP = 1e14;
 
 const indexSchema = type('number.integer >= 0');
 const seatListSchema = indexSchema.array().atMostLength(MAX_SEAT_COUNT);
 
 /** Ids end up in routes and as object keys, so their alphabet is that of a uuid. */
 export const idSchema = type(/^[A-Za-z0-9-]{1,64}$/).narrow((id) => !(id in Object.prototype));
-export const timestampSchema = indexSchema.atMost(MAX_TIMESTAMP);
+export const timestampSchema = type('number.integer').atLeast(-MAX_TIMESTAMP).atMost(MAX_TIMESTAMP);
 
 const roundContextSchema = type({
   'd?': indexSchema.or('null'),
   'p?': seatListSchema,
   'x?': seatListSchema,
   'r?': indexSchema,
-  'y?': '-36500 <= number.integer <= 36500',
+  'y?': '-1000000 <= number.integer <= 1000000',
 });
 
 const encodedRoundSchema = type([roundContextSchema.or('0'), '...', '(number.integer | null)[]']);

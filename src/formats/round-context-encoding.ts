@@ -99,6 +99,7 @@ export function decodeRoundContext(
     dealtPlayerIds: dealtIndexes.map(getPlayerId),
     deadPlayerIds: deadIndexes.map(getPlayerId),
     ruleSetRevisionId,
+    // Midnight keeps the round before any that is recorded later on the same day.
     createdAt:
       dayOffset === 0
         ? scope.gameCreatedAt
