@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
 import type { Game } from './game';
@@ -21,7 +21,7 @@ const haveEqualContent: AreRoundsEqual = (first, second) =>
   isEqual({ ...first, ...IGNORED_FIELDS }, { ...second, ...IGNORED_FIELDS });
 
 /** A missing delta equals 0, since a hand-made sheet may write either for a dead player. */
-const haveEqualDeltas: AreRoundsEqual = (first, second) =>
+export const haveEqualDeltas: AreRoundsEqual = (first, second) =>
   second !== undefined &&
   [...first.dealtPlayerIds, ...second.dealtPlayerIds].every(
     (playerId) => (first.deltas[playerId] ?? 0) === (second.deltas[playerId] ?? 0),
@@ -54,11 +54,11 @@ function findClosestMatch(
   const matches = localGames.map((localGame) =>
     compareGames(localGame, incomingGame, areRoundsEqual),
   );
-  return (
-    matches.find(({ relation }) => relation === 'identical') ??
-    maxBy(matches, (match) => match.commonRoundCount) ??
-    null
-  );
+  const [closestMatch] = sortBy(matches, [
+    ({ commonRoundCount }): number => -commonRoundCount,
+    ({ relation }): number => (relation === 'different' ? 1 : 0),
+  ]);
+  return closestMatch ?? null;
 }
 
 /** `localCopies` are the local games with the original id of `incomingGame`. */
@@ -66,14 +66,27 @@ export function matchGameCopies(localCopies: Game[], incomingGame: Game): GameMa
   return findClosestMatch(localCopies, incomingGame, haveEqualContent);
 }
 
+/** Rounds in which every delta is 0 are excluded: they are equal in unrelated games too. */
+function listScoringRounds({ rounds }: Game): Round[] {
+  return rounds.filter(({ deltas }) => Object.values(deltas).some((delta) => delta !== 0));
+}
+
+/** Aligns the games on their first round and on their last, which tolerates one insertion. */
+function haveMostlyEqualDeltas(firstGame: Game, secondGame: Game): boolean {
+  const [shorter = [], longer = []] = sortBy([firstGame, secondGame].map(listScoringRounds), [
+    'length',
+  ]);
+  const endOffset = longer.length - shorter.length;
+  const equalRounds = shorter.filter(
+    (round, index) =>
+      haveEqualDeltas(round, longer[index]) || haveEqualDeltas(round, longer[index + endOffset]),
+  );
+  return equalRounds.length > shorter.length / 2;
+}
+
 /** A CSV has no id. It matches a game when most rounds of the shorter one have equal deltas. */
 export function matchGameByDeltas(localGames: Game[], incomingGame: Game): GameMatch | null {
-  const similarGames = localGames.filter(({ rounds }) => {
-    const equalRounds = rounds.filter((round, index) =>
-      haveEqualDeltas(round, incomingGame.rounds[index]),
-    );
-    return equalRounds.length > Math.min(rounds.length, incomingGame.rounds.length) / 2;
-  });
+  const similarGames = localGames.filter((game) => haveMostlyEqualDeltas(game, incomingGame));
   return findClosestMatch(similarGames, incomingGame, haveEqualDeltas);
 }
 
@@ -87,19 +100,21 @@ export interface GamePairing {
  * A local game is the match of one changed copy at most, and of none if an identical copy exists.
  */
 export function pairGameCopies(localCopies: Game[], incomingCopies: Game[]): GamePairing[] {
-  const pairings = incomingCopies.map((incomingGame) => ({
-    incomingGame,
-    match: matchGameCopies(localCopies, incomingGame),
-  }));
-  const pairedGames = pairings
-    .filter(({ match }) => match?.relation === 'identical')
-    .map(({ match }) => match?.localGame);
-  for (const pairing of pairings.filter(({ match }) => match?.relation !== 'identical')) {
-    pairing.match = matchGameCopies(
-      localCopies.filter((localGame) => !pairedGames.includes(localGame)),
-      pairing.incomingGame,
-    );
-    pairedGames.push(pairing.match?.localGame);
+  const pairings = incomingCopies.map((incomingGame): GamePairing => {
+    const match = matchGameCopies(localCopies, incomingGame);
+    return { incomingGame, match: match?.relation === 'identical' ? match : null };
+  });
+  // Extensions are paired first: inserted as new games, they would duplicate the local rounds.
+  for (const acceptedRelations of [['extension'], ['extension', 'different']]) {
+    for (const pairing of pairings.filter(({ match }) => match === null)) {
+      const unpairedCopies = localCopies.filter((localGame) =>
+        pairings.every(({ match }) => match?.localGame !== localGame),
+      );
+      const match = matchGameCopies(unpairedCopies, pairing.incomingGame);
+      if (match && acceptedRelations.includes(match.relation)) {
+        pairing.match = match;
+      }
+    }
   }
   return pairings;
 }

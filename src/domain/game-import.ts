@@ -1,6 +1,11 @@
 import type { Game } from './game';
-import type { GameMatch } from './game-comparison';
+import { type GameMatch, haveEqualDeltas } from './game-comparison';
+import { dropUnusedRemovedSeats } from './game-seats';
 import { getOriginalGameId } from './game-transfer';
+import type { PlayerId } from './player';
+import type { Round } from './round';
+import { scoreRound } from './round-scoring';
+import { getNextDealerId } from './seating';
 
 export const CONFLICT_RESOLUTIONS = ['keepLocal', 'replace', 'keepBoth'] as const;
 export type ConflictResolution = (typeof CONFLICT_RESOLUTIONS)[number];
@@ -16,21 +21,38 @@ export function copyGame(game: Game, id: Game['id']): Game {
 }
 
 /** `incomingGame` under the identity of the local game. */
-export function replaceLocalGame({ localGame }: GameMatch, incomingGame: Game): Game {
+export function replaceLocalGame(localGame: Game, incomingGame: Game): Game {
   return { ...incomingGame, id: localGame.id, sourceGameId: localGame.sourceGameId };
 }
 
+/** The deal follows the last of `rounds` when their count has changed and it names its dealer. */
+function findDealerAfterImport(localGame: Game, rounds: Round[]): PlayerId {
+  const lastDealerId = rounds.at(-1)?.dealerPlayerId;
+  return lastDealerId && rounds.length !== localGame.rounds.length
+    ? getNextDealerId(localGame.seats, lastDealerId)
+    : localGame.dealerPlayerId;
+}
+
 /** For a CSV, which lacks bonuses, rules and seat states: only the differing rounds are taken. */
-export function replaceDifferingRounds(
-  { localGame, commonRoundCount }: GameMatch,
-  incomingGame: Game,
-): Game {
-  const keptRounds = localGame.rounds.slice(0, commonRoundCount);
-  const { createdAt } = keptRounds.at(-1) ?? localGame;
-  const addedRounds = incomingGame.rounds
-    .slice(commonRoundCount)
-    .map((round) => ({ ...round, createdAt }));
-  return { ...localGame, rounds: [...keptRounds, ...addedRounds] };
+export function replaceDifferingRounds(localGame: Game, incomingGame: Game): Game {
+  const rounds: Round[] = [];
+  for (const [roundIndex, incomingRound] of incomingGame.rounds.entries()) {
+    const localRound = localGame.rounds[roundIndex];
+    // Replacing an earlier all-passed round changes the Pousse multiplier of `localRound`.
+    const rescoredRound =
+      localRound && scoreRound(localRound, roundIndex, { ...localGame, rounds });
+    if (rescoredRound && haveEqualDeltas(rescoredRound, incomingRound)) {
+      rounds.push(rescoredRound);
+    } else {
+      const { createdAt } = localRound ?? rounds.at(-1) ?? localGame;
+      rounds.push({ ...incomingRound, createdAt });
+    }
+  }
+  return dropUnusedRemovedSeats({
+    ...localGame,
+    dealerPlayerId: findDealerAfterImport(localGame, rounds),
+    rounds,
+  });
 }
 
 export type ImportAction =

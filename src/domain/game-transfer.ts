@@ -29,3 +29,7 @@ export function getOriginalGameId(game: Pick<Game, 'id' | 'sourceGameId'>): Game
 export function createPlaceholderPlayerId(seatIndex: number): PlayerId {
   return `seat-${seatIndex}`;
 }
+
+export function isPlaceholderPlayerId(playerId: PlayerId): boolean {
+  return /^seat-\d+$/.test(playerId);
+}

@@ -1,16 +1,17 @@
 import { mapValues } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 
 import type { Game } from './game';
 import { mapGamePlayerIds } from './game-corrections';
 import type { IncomingPlayer } from './game-transfer';
 import { MAX_PLAYER_NAME_LENGTH } from './limits';
 import { findPlayerByName, pickLeastUsedColor, type Player, type PlayerId } from './player';
-import { getParticipantIds } from './round';
+import { getParticipantIds, type Round } from './round';
 
 /** From each incoming player to a distinct local profile, or to `null` for a new profile. */
 export type ProfileMapping = Record<PlayerId, PlayerId | null>;
 
-export type FindProfileId = (incomingPlayer: IncomingPlayer) => PlayerId | undefined;
+type FindProfileId = (incomingPlayer: IncomingPlayer) => PlayerId | undefined;
 
 export interface ResolvedProfiles {
   profileByIncomingId: Record<PlayerId, Player>;
@@ -40,7 +41,14 @@ export function matchProfiles(
   return mapping;
 }
 
-/** The player of `localGame` at the position of `playerId` in their first round of `incomingGame`. */
+function listDeltas({ dealtPlayerIds, deltas }: Round): (number | undefined)[] {
+  return dealtPlayerIds.map((playerId) => deltas[playerId]);
+}
+
+/**
+ * The player of `localGame` at the position of `playerId` in their first round of `incomingGame`,
+ * provided that this round has the same deltas in both games.
+ */
 export function findPlayerAtSamePosition(
   localGame: Game,
   incomingGame: Game,
@@ -51,11 +59,14 @@ export function findPlayerAtSamePosition(
   );
   const incomingRound = incomingGame.rounds[roundIndex];
   const localRound = localGame.rounds[roundIndex];
-  return (
-    incomingRound &&
-    localRound &&
-    getParticipantIds(localRound)[getParticipantIds(incomingRound).indexOf(playerId)]
-  );
+  if (
+    !incomingRound ||
+    !localRound ||
+    !isEqual(listDeltas(incomingRound), listDeltas(localRound))
+  ) {
+    return undefined;
+  }
+  return getParticipantIds(localRound)[getParticipantIds(incomingRound).indexOf(playerId)];
 }
 
 /** If another incoming player has `profileId`, the two exchange profiles. */

@@ -14,7 +14,7 @@ import {
   replaceDifferingRounds,
   replaceLocalGame,
 } from '@/domain/game-import';
-import type { GameTransfer } from '@/domain/game-transfer';
+import { type GameTransfer, isPlaceholderPlayerId } from '@/domain/game-transfer';
 import type { Player } from '@/domain/player';
 import {
   applyResolvedProfiles,
@@ -65,10 +65,11 @@ export function planImport(
       localPlayers,
       ({ id }) => firstCopy && findPlayerAtSamePosition(firstCopy, transfer.game, id),
     );
-  const profiles = resolveProfiles(transfer.players, localPlayers, mapping, () => ({
-    id: randomUUID(),
-    createdAt: Date.now(),
-  }));
+  // A new profile keeps the sender's id, so that later files match it even after a rename.
+  const profiles = resolveProfiles(transfer.players, localPlayers, mapping, ({ id }) => {
+    const needsNewId = isPlaceholderPlayerId(id) || localPlayers.some((player) => player.id === id);
+    return { id: needsNewId ? randomUUID() : id, createdAt: Date.now() };
+  });
   const game = assignRoundIds(applyResolvedProfiles(transfer.game, profiles), randomUUID);
   const match = isCsv
     ? matchGameByDeltas(selectGamesWithPlayers(database, getSeatedPlayerIds(game.seats)), game)
@@ -120,8 +121,8 @@ export const importGameAtom = atom(
     }
     const now = Date.now();
     const updatedGame = isCsv
-      ? replaceDifferingRounds(action.match, game)
-      : replaceLocalGame(action.match, game);
+      ? replaceDifferingRounds(action.match.localGame, game)
+      : replaceLocalGame(action.match.localGame, game);
     const result = set(commitIncomingDataAtom, profiles.newProfiles, [
       { ...updatedGame, updatedAt: now },
     ]);

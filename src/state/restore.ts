@@ -74,7 +74,7 @@ export const restoreBackupAtom = atom(
       }
       const game = assignRoundIds(incomingGame, randomUUID);
       if (action.kind === 'overwrite') {
-        return replaceLocalGame(action.match, game);
+        return replaceLocalGame(action.match.localGame, game);
       }
       return localGameIds.has(game.id) ? copyGame(game, randomUUID()) : game;
     };

@@ -1,0 +1,71 @@
+import { createSamplePlayers, SAMPLE_PLAYERS } from '@dev/fixtures/sample-players';
+import { buildGame } from '@test/builders';
+
+import {
+  findPlayerAtSamePosition,
+  matchProfiles,
+  reassignProfile,
+  resolveProfiles,
+} from './profile-matching';
+
+test('matchProfiles gives a profile to the id match, not to an earlier name match', () => {
+  const incomingPlayers = [
+    { id: 'other', name: 'Hugo' },
+    { id: 'hugo', name: 'Hugues' },
+  ];
+
+  expect(matchProfiles(incomingPlayers, SAMPLE_PLAYERS)).toEqual({ other: null, hugo: 'hugo' });
+});
+
+test.each([
+  ['LÉO', 'leo'],
+  ['Le\u0301o', 'leo'],
+  ['Leo', null],
+])('matchProfiles maps the name %s to %s', (name, expectedId) => {
+  expect(matchProfiles([{ id: 'seat-0', name }], SAMPLE_PLAYERS)).toEqual({ 'seat-0': expectedId });
+});
+
+test.each([
+  ['leo', 'equal', 41],
+  [undefined, 'different', 60],
+])(
+  'findPlayerAtSamePosition returns %s when the deltas are %s',
+  (expectedId, _description, takerPoints) => {
+    const incomingGame = buildGame({
+      playerIds: ['camille', 'hugo', 'ines', 'rose'],
+      rounds: [{ takerPoints }],
+    });
+
+    expect(findPlayerAtSamePosition(buildGame({ rounds: [{}] }), incomingGame, 'rose')).toBe(
+      expectedId,
+    );
+  },
+);
+
+test('reassignProfile exchanges profiles when the chosen one is already mapped', () => {
+  expect(reassignProfile({ first: 'hugo', second: 'leo' }, 'first', 'leo')).toEqual({
+    first: 'leo',
+    second: 'hugo',
+  });
+});
+
+test('reassignProfile maps several players to new profiles', () => {
+  expect(reassignProfile({ first: 'hugo', second: null }, 'first', null)).toEqual({
+    first: null,
+    second: null,
+  });
+});
+
+test('resolveProfiles numbers a name in use within 20 code points', () => {
+  const name = 'Jean-Baptiste Moreau';
+  const createIdentity = () => ({ id: 'new', createdAt: 0 });
+
+  const { newProfiles } = resolveProfiles(
+    [{ id: 'seat-0', name }],
+    createSamplePlayers([name]),
+    { 'seat-0': null },
+    createIdentity,
+  );
+
+  expect(newProfiles).toMatchObject([{ id: 'new', name: 'Jean-Baptiste More 2' }]);
+});
