@@ -8,6 +8,22 @@ export interface WriteError {
   details: string;
 }
 
+function createWriteError(error: unknown): WriteError {
+  return {
+    kind: isDiskFullError(error) ? 'storageFull' : 'writeFailed',
+    details: getErrorMessages(error),
+  };
+}
+
+/** Runs the queries that an action needs before it writes. Their failure is that of the write. */
+export function readBeforeWrite<Value>(readRows: () => Value): Result<Value, WriteError> {
+  try {
+    return createSuccess(readRows());
+  } catch (error) {
+    return createFailure(createWriteError(error));
+  }
+}
+
 /**
  * Runs the synchronous `writeRows` in one transaction.
  *
@@ -28,9 +44,6 @@ export function runTransaction(
     if (connection.isInTransactionSync()) {
       connection.execSync('ROLLBACK');
     }
-    return createFailure({
-      kind: isDiskFullError(error) ? 'storageFull' : 'writeFailed',
-      details: getErrorMessages(error),
-    });
+    return createFailure(createWriteError(error));
   }
 }

@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit/function';
-import { atom } from 'jotai';
+import { atom, type Getter } from 'jotai';
 import { atomWithDefault } from 'jotai/utils';
 
 import { selectDraft, writeDraft } from '@/database/draft-queries';
@@ -25,6 +25,13 @@ const flushTimeoutAtom = atom<ReturnType<typeof setTimeout> | undefined>(undefin
 export const getDraftAtom = memoize((gameId: GameId) =>
   atomWithDefault((get) => selectDraft(get(databaseAtom), gameId)),
 );
+
+/** The value of `getDraftAtom`, which would cache the error of a failed query. */
+export function readDraft(get: Getter, gameId: GameId): RoundDraft | null {
+  return get(unstoredDraftGameIdsAtom).includes(gameId)
+    ? get(getDraftAtom(gameId))
+    : selectDraft(get(databaseAtom), gameId);
+}
 
 /** A taker alone does not count: a mistaken tap on a column header is no round in progress. */
 export const getHasDraftAtom = memoize((gameId: GameId) =>

@@ -2,13 +2,14 @@ import { atom } from 'jotai';
 
 import { writeDraft } from '@/database/draft-queries';
 import { deleteGame, writeGame } from '@/database/game-queries';
+import { readBeforeWrite } from '@/database/transaction';
 import type { Game, GameId } from '@/domain/game';
 import { createFailure, createSuccess } from '@/domain/result';
 import type { RoundDraft } from '@/domain/round-draft';
 
 import { type ActionResult, commitAtom, type UndoableAction, undoSnapshotAtom } from './commit';
-import { getDraftAtom, markDraftStoredAtom } from './drafts';
-import { getGameAtom, invalidateGameQueriesAtom, lastGameWriteAtom } from './games';
+import { markDraftStoredAtom, readDraft } from './drafts';
+import { getGameAtom, invalidateGameQueriesAtom, lastGameWriteAtom, readGame } from './games';
 
 export interface GameNotFoundError {
   kind: 'gameNotFound';
@@ -21,11 +22,10 @@ interface GameUpdateOptions {
   draft?: RoundDraft | null;
 }
 
-/** Inserts `game`, or writes its differences from the stored game. */
+/** Writes the differences of `game` from `storedGame`, which is `null` for a new game. */
 export const commitGameAtom = atom(
   null,
-  (get, set, game: Game, draft?: RoundDraft | null): ActionResult => {
-    const storedGame = get(getGameAtom(game.id));
+  (_get, set, storedGame: Game | null, game: Game, draft?: RoundDraft | null): ActionResult => {
     const result = set(commitAtom, (database) => {
       writeGame(database, storedGame, game);
       if (draft !== undefined) {
@@ -56,7 +56,7 @@ export const updateGameAtom = atom(
       return createFailure({ kind: 'gameNotFound' });
     }
     const now = Date.now();
-    const result = set(commitGameAtom, { ...game, updatedAt: now }, options.draft);
+    const result = set(commitGameAtom, storedGame, { ...game, updatedAt: now }, options.draft);
     if (result.ok && options.undoableAction) {
       set(undoSnapshotAtom, { action: options.undoableAction, game: storedGame, createdAt: now });
     }
@@ -67,11 +67,17 @@ export const updateGameAtom = atom(
 export const deleteGameAtom = atom(
   null,
   (get, set, gameId: GameId): ActionResult<void, GameNotFoundError> => {
-    const game = get(getGameAtom(gameId));
+    const stored = readBeforeWrite(() => ({
+      game: readGame(get, gameId),
+      draft: readDraft(get, gameId),
+    }));
+    if (!stored.ok) {
+      return stored;
+    }
+    const { game, draft } = stored.value;
     if (!game) {
       return createFailure({ kind: 'gameNotFound' });
     }
-    const draft = get(getDraftAtom(gameId));
     const result = set(commitAtom, (database) => deleteGame(database, gameId));
     if (result.ok) {
       set(invalidateGameQueriesAtom);
@@ -89,5 +95,11 @@ export const deleteGameAtom = atom(
 
 export const restoreGameSnapshotAtom = atom(null, (get, set): ActionResult => {
   const snapshot = get(undoSnapshotAtom);
-  return snapshot ? set(commitGameAtom, snapshot.game, snapshot.draft) : createSuccess(undefined);
+  if (!snapshot) {
+    return createSuccess(undefined);
+  }
+  const storedGame = readBeforeWrite(() => readGame(get, snapshot.game.id));
+  return storedGame.ok
+    ? set(commitGameAtom, storedGame.value, snapshot.game, snapshot.draft)
+    : storedGame;
 });

@@ -49,7 +49,7 @@ const createGameAtom = atom(null, (_get, set, setup: GameSetup): StartGameResult
   if (!game.ok) {
     return game;
   }
-  const result = set(commitGameAtom, game.value);
+  const result = set(commitGameAtom, null, game.value);
   return result.ok ? createSuccess(game.value.id) : result;
 });
 

@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit/function';
-import { type Atom, atom } from 'jotai';
+import { type Atom, atom, type Getter } from 'jotai';
 
 import { selectGame } from '@/database/game-queries';
 import type { Game, GameId } from '@/domain/game';
@@ -13,11 +13,14 @@ import { databaseAtom } from './dependencies';
 export const lastGameWriteAtom = atom<{ game: Game | null }>({ game: null });
 
 /** The stored game, or `null` if there is none. The game written last is not read back. */
+export function readGame(get: Getter, gameId: GameId): Game | null {
+  const { game } = get(lastGameWriteAtom);
+  return game?.id === gameId ? game : selectGame(get(databaseAtom), gameId);
+}
+
+/** Caches the result of `readGame`, or its error, until the next game write. */
 export const getGameAtom = memoize((gameId: GameId): Atom<Game | null> =>
-  atom((get) => {
-    const { game } = get(lastGameWriteAtom);
-    return game?.id === gameId ? game : selectGame(get(databaseAtom), gameId);
-  }),
+  atom((get) => readGame(get, gameId)),
 );
 
 export const invalidateGameQueriesAtom = atom(null, (_get, set): void => {

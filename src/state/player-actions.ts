@@ -5,7 +5,7 @@ import { atom } from 'jotai';
 import type { Database } from '@/database/database';
 import { selectGame, writeGame } from '@/database/game-queries';
 import { deletePlayer, selectGameIdsOfPlayer, upsertPlayer } from '@/database/player-queries';
-import type { WriteError } from '@/database/transaction';
+import { readBeforeWrite, type WriteError } from '@/database/transaction';
 import { replacePlayer } from '@/domain/game-corrections';
 import {
   type Player,
@@ -72,8 +72,14 @@ export const mergePlayersAtom = atom(
     sourceId: PlayerId,
     targetId: PlayerId,
   ): ActionResult<void, { kind: 'playersShareGame' }> => {
-    const sourceGameIds = selectGameIdsOfPlayer(get(databaseAtom), sourceId);
-    const targetGameIds = selectGameIdsOfPlayer(get(databaseAtom), targetId);
+    const gameIds = readBeforeWrite(() => ({
+      sourceGameIds: selectGameIdsOfPlayer(get(databaseAtom), sourceId),
+      targetGameIds: selectGameIdsOfPlayer(get(databaseAtom), targetId),
+    }));
+    if (!gameIds.ok) {
+      return gameIds;
+    }
+    const { sourceGameIds, targetGameIds } = gameIds.value;
     if (intersection(sourceGameIds, targetGameIds).length > 0) {
       return createFailure({ kind: 'playersShareGame' });
     }
