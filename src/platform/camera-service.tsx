@@ -1,9 +1,9 @@
-import { Camera, CameraView, scanFromURLAsync } from 'expo-camera';
+import { Camera, CameraView, PermissionStatus, scanFromURLAsync } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
-import type { CameraService, QrScannerProps } from '@/services/camera-service';
+import type { CameraPermission, CameraService, QrScannerProps } from '@/services/camera-service';
 
 function QrScanner({ onScan, onError }: QrScannerProps): ReactElement {
   // `autofocus` stays unset: "on" focuses once and then locks.
@@ -17,9 +17,24 @@ function QrScanner({ onScan, onError }: QrScannerProps): ReactElement {
   );
 }
 
+let hasRequestedPermission = false;
+
+async function getPermission(): Promise<CameraPermission> {
+  const { status, canAskAgain } = await Camera.getCameraPermissionsAsync();
+  // Android also reports `denied` once an "Only this time" grant has expired.
+  const mayHaveExpired =
+    Platform.OS === 'android' && status === PermissionStatus.DENIED && canAskAgain;
+  return mayHaveExpired && !hasRequestedPermission ? 'undetermined' : status;
+}
+
+async function requestPermission(): Promise<CameraPermission> {
+  hasRequestedPermission = true;
+  return (await Camera.requestCameraPermissionsAsync()).status;
+}
+
 export const cameraService: CameraService = {
-  getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
-  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
+  getPermission,
+  requestPermission,
   QrScanner,
 
   // The system's photo picker needs no permission.
