@@ -37,6 +37,7 @@ export function DatePicker({
     <TouchableOpacity
       accessibilityRole="button"
       accessibilityLabel={label}
+      accessibilityValue={{ text: pickerProps.value.toLocaleDateString(locale) }}
       onPress={() => DateTimePickerAndroid.open(pickerProps)}
     >
       {children}
