@@ -7,11 +7,12 @@ import { selectDraft } from '@/database/draft-queries';
 import { databaseAtom } from './dependencies';
 import {
   DRAFT_DEBOUNCE_MS,
+  getDraftAtom,
   getHasDraftAtom,
   selectDraftTakerAtom,
   updateDraftAtom,
 } from './drafts';
-import { getGameAtom } from './games';
+import { getGameAtom, invalidateGameQueriesAtom } from './games';
 import { type RoundTarget, saveRoundAtom } from './round-actions';
 
 let app: AppSession;
@@ -92,3 +93,12 @@ test.each([
     expect(app.store.get(getHasDraftAtom('game-1'))).toBe(expected);
   },
 );
+
+test('invalidateGameQueriesAtom retries a failed read of a draft', () => {
+  app.database.failStatement();
+  expect(() => app.store.get(getDraftAtom('game-2'))).toThrow('Injected failure');
+
+  app.store.set(invalidateGameQueriesAtom);
+
+  expect(app.store.get(getDraftAtom('game-2'))).toBeNull();
+});

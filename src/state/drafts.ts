@@ -14,6 +14,7 @@ import {
 } from '@/domain/round-draft';
 
 import { databaseAtom } from './dependencies';
+import { lastGameWriteAtom } from './games';
 import { settingsAtom } from './settings';
 
 export const DRAFT_DEBOUNCE_MS = 300;
@@ -23,7 +24,11 @@ const flushTimeoutAtom = atom<ReturnType<typeof setTimeout> | undefined>(undefin
 
 /** The draft of the game's next round. Unlike other atoms, it changes before the database does. */
 export const getDraftAtom = memoize((gameId: GameId) =>
-  atomWithDefault((get) => selectDraft(get(databaseAtom), gameId)),
+  atomWithDefault((get) => {
+    // Lets invalidateGameQueriesAtom clear the cached error of a failed query.
+    get(lastGameWriteAtom);
+    return selectDraft(get(databaseAtom), gameId);
+  }),
 );
 
 /** The value of `getDraftAtom`, which would cache the error of a failed query. */
