@@ -1,0 +1,51 @@
+import { generateGame } from '@dev/fixtures/generate-game';
+import { createRandom } from '@dev/fixtures/random';
+import { getSamplePlayerIds } from '@dev/fixtures/sample-players';
+import { GAME_START_TIME } from '@test/builders';
+import { renderApp } from '@test/render-app';
+import { getLastSharedFile } from '@test/test-services';
+import { getDisplayedGameCode, pickImportFile } from '@test/transfer-helpers';
+import { pressButton } from '@test/user-actions';
+import { screen } from '@testing-library/react-native';
+
+function renderGameCode(roundCount: number) {
+  const game = generateGame(createRandom(1), {
+    playerIds: getSamplePlayerIds(5),
+    createdAt: GAME_START_TIME,
+    roundCount,
+  });
+  return renderApp({ games: [game], url: `/game/${game.id}/code` });
+}
+
+test('30 rounds give a code of at most 600 bytes, with no density notice', async () => {
+  await renderGameCode(30);
+
+  expect(getDisplayedGameCode().length).toBeLessThanOrEqual(600);
+  expect(screen.queryByRole('status')).toBeNull();
+});
+
+test('300 rounds give a dense code, with the game file beside it', async () => {
+  await renderGameCode(300);
+
+  expect(screen.getByRole('img', { name: 'QR code of this game' })).toBeVisible();
+  expect(screen.getByRole('status')).toHaveTextContent(/^This code is dense/);
+  expect(screen.getByRole('button', { name: 'Send the game file' })).toBeVisible();
+});
+
+test('a game over the limit shows "Game too large for QR" and offers CSV', async () => {
+  await renderGameCode(800);
+
+  expect(screen.getByRole('heading', { name: 'Game too large for QR' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Export CSV, requires Premium' })).toBeVisible();
+});
+
+test('the free game file of a game over the limit opens on another phone', async () => {
+  const sender = await renderGameCode(800);
+  await pressButton('Send the game file');
+  screen.unmount();
+  const receiver = await renderApp({ url: '/import', players: [] });
+
+  await pickImportFile(receiver.services, getLastSharedFile(sender.services).bytes);
+
+  expect(screen.getByText('5 players · 800 rounds')).toBeVisible();
+});

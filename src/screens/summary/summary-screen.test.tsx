@@ -1,0 +1,243 @@
+import { createSamplePlayers } from '@dev/fixtures/sample-players';
+import { buildGame } from '@test/builders';
+import { advanceTime, renderApp } from '@test/render-app';
+import { getDisplayedTotals, getHeaderLabels, getLabels } from '@test/screen-queries';
+import { countStoredRows } from '@test/transfer-helpers';
+import { pressButton, recordRound } from '@test/user-actions';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+/** Running totals of Camille: +210, +241, +241, +391, +291. */
+const FINISHED_GAME = buildGame({
+  status: 'finished',
+  rounds: [
+    { takerId: 'camille', takerPoints: 51 },
+    { takerId: 'hugo', contract: 'petite', takerPoints: 35 },
+    { kind: 'passed' },
+    { takerId: 'camille' },
+    { takerId: 'ines', contract: 'gardeSans' },
+  ],
+});
+
+/** Totals of +100, +100 and -200. */
+const TIED_GAME = buildGame({
+  playerCount: 3,
+  status: 'finished',
+  rounds: [{ takerId: 'ines', takerPoints: 16 }],
+});
+
+function renderSummary(game = FINISHED_GAME, options = {}) {
+  return renderApp({ games: [game], url: `/game/${game.id}/summary`, ...options });
+}
+
+async function openImagePreview(game = FINISHED_GAME) {
+  const { services } = await renderSummary(game);
+  await pressButton('Share image');
+  return services;
+}
+
+function getRankingLabels() {
+  return getLabels(/^\d+(st|nd|rd|th), /);
+}
+
+describe('ranking', () => {
+  test('shows the rank and total of every player', async () => {
+    await renderSummary();
+
+    expect(getRankingLabels().sort()).toEqual([
+      '1st, Camille, +291',
+      '2nd, Inès, +211',
+      '3rd, Léo, −189',
+      '4th, Hugo, −313',
+    ]);
+  });
+
+  test('tied players share first place', async () => {
+    await renderSummary(TIED_GAME);
+
+    expect(getRankingLabels().sort()).toEqual([
+      '1st, Camille, +100',
+      '1st, Hugo, +100',
+      '3rd, Inès, −200',
+    ]);
+  });
+
+  test('a fourth tied winner is also first', async () => {
+    await renderSummary(buildGame({ playerCount: 5, rounds: [{ takerPoints: 16 }] }));
+
+    expect(getLabels(/^1st, /)).toHaveLength(4);
+  });
+
+  test('a game in progress is not presented as final', async () => {
+    await renderSummary({ ...FINISHED_GAME, status: 'inProgress' });
+
+    expect(screen.getByRole('heading', { name: 'So far' })).toBeVisible();
+  });
+
+  test('a game with no rounds has no winner', async () => {
+    await renderSummary(buildGame({ status: 'finished' }));
+
+    expect(screen.getByRole('heading', { name: 'No rounds yet' })).toBeVisible();
+    expect(getRankingLabels()).toEqual([]);
+  });
+});
+
+describe('chart', () => {
+  test.each([
+    { locationX: -20, pointLabel: 'Start', expectedTotal: 'Camille 0' },
+    { locationX: 140, pointLabel: 'Round 2', expectedTotal: 'Camille +241' },
+    { locationX: 900, pointLabel: 'Round 5', expectedTotal: 'Camille +291' },
+  ])(
+    'a touch at x = $locationX shows the totals of $pointLabel',
+    async ({ locationX, pointLabel, expectedTotal }) => {
+      await renderSummary();
+      const chart = screen.getByRole('img', { name: /^Score chart over 5 rounds/ });
+
+      fireEvent(chart, 'responderGrant', { nativeEvent: { locationX } });
+
+      expect(screen.getByText(pointLabel)).toBeVisible();
+      expect(screen.getByRole('group', { name: expectedTotal })).toBeVisible();
+    },
+  );
+});
+
+describe('contracts and highlights', () => {
+  test('contracts won and lost are counted overall and per player', async () => {
+    await renderSummary();
+
+    expect(screen.getByText('3 contracts won')).toBeVisible();
+    expect(screen.getByText('1 lost')).toBeVisible();
+    expect(getLabels(/ lost$|Never took$/)).toEqual([
+      'Camille, 2 won · 0 lost',
+      'Hugo, 0 won · 1 lost',
+      'Inès, 1 won · 0 lost',
+      'Léo, Never took',
+    ]);
+  });
+
+  test('a won contract with a negative score counts as won', async () => {
+    await renderSummary(
+      buildGame({ rounds: [{ oudlers: 3, takerPoints: 50, chelem: 'announcedFailed' }] }),
+    );
+
+    expect(screen.getByText('1 contract won')).toBeVisible();
+  });
+
+  test('highlights name the best round, the most frequent taker and the longest lead', async () => {
+    await renderSummary();
+
+    expect(getLabels(/^(Biggest win|Took most often|Most rounds in the lead), /)).toEqual([
+      'Biggest win, +300, Inès · Round 5',
+      'Took most often, 2, Camille',
+      'Most rounds in the lead, 5, Camille',
+    ]);
+  });
+
+  test('Biggest win names every player who scored it in that round', async () => {
+    await renderSummary(TIED_GAME);
+
+    expect(getLabels(/^Biggest win, /)).toEqual(['Biggest win, +100, Camille, Hugo · Round 1']);
+  });
+});
+
+describe('Rematch', () => {
+  test('seats the same players at 0 with the next dealer', async () => {
+    await renderSummary();
+
+    await pressButton('Rematch');
+
+    expect(getHeaderLabels()).toEqual(['Camille, 0', 'Hugo, 0, Dealer', 'Inès, 0', 'Léo, 0']);
+  });
+
+  test('keeps the rules of the game', async () => {
+    await renderSummary(buildGame({ status: 'finished', rules: { base: 50 }, rounds: [{}] }));
+
+    await pressButton('Rematch');
+    await recordRound({ taker: 'Léo' });
+
+    expect(getDisplayedTotals().Léo).toBe('+300');
+  });
+
+  test('a double tap starts one game', async () => {
+    const { database } = await renderSummary();
+    const rematchButton = screen.getByRole('button', { name: 'Rematch' });
+
+    fireEvent.press(rematchButton);
+    fireEvent.press(rematchButton);
+    await advanceTime(0);
+
+    expect(countStoredRows(database, 'games')).toBe(2);
+  });
+});
+
+describe('image', () => {
+  test('shows both tied winners', async () => {
+    await openImagePreview(TIED_GAME);
+
+    expect(screen.getByRole('heading', { name: 'Image' })).toBeVisible();
+    expect(getLabels(/^1st, /).sort()).toEqual(['1st, Camille, +100', '1st, Hugo, +100']);
+  });
+
+  test('Share image shares a PNG that is 1080 px wide', async () => {
+    const services = await openImagePreview();
+
+    await pressButton('Share image');
+
+    const { fileName, pixelWidth } = services.share.shareImage.mock.lastCall[0];
+    expect({ fileName, pixelWidth }).toEqual({
+      fileName: 'tarot-2027-01-09.png',
+      pixelWidth: 1080,
+    });
+  });
+
+  test('a failed share shows an error', async () => {
+    const services = await openImagePreview();
+    services.share.shareImage.mockRejectedValue(new Error('captureRef failed'));
+
+    await pressButton('Share image');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^That did not work/);
+  });
+
+  test('Save image confirms the save', async () => {
+    await openImagePreview();
+
+    await pressButton('Save image');
+
+    expect(screen.getByRole('status')).toHaveTextContent('Image saved to your photos');
+  });
+
+  test('a denied photo permission is explained, with a link to the system settings', async () => {
+    const services = await openImagePreview();
+    services.share.saveImage.mockResolvedValue('permissionDenied');
+
+    await pressButton('Save image');
+    await pressButton('Open settings');
+
+    expect(screen.getByRole('status')).toHaveTextContent(/not allowed to add to your photos/);
+    expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('PDF', () => {
+  test('holds the rounds and the totals, without Premium', async () => {
+    const { services } = await renderSummary(TIED_GAME);
+
+    await pressButton('Printable score sheet');
+
+    const [, html] = services.share.sharePdf.mock.lastCall;
+    const text = html.replace(/(<[^>]+>|\s)+/g, ' ');
+    expect(text).toContain('Garde lost by 25, taken by Inès +100 +100 −200 Total +100 +100 −200');
+  });
+
+  test('keeps markup in a name as text', async () => {
+    const players = createSamplePlayers(['<b>Zoé', 'Hugo', 'Inès']);
+    const game = buildGame({ playerIds: players.map(({ id }) => id), rounds: [{}] });
+    const { services } = await renderSummary(game, { players });
+
+    await pressButton('Printable score sheet');
+
+    const [, html] = services.share.sharePdf.mock.lastCall;
+    expect(html).toContain('&lt;b&gt;Zoé');
+    expect(html).not.toContain('<b>Zoé');
+  });
+});
