@@ -1,0 +1,145 @@
+import { buildGame } from '@test/builders';
+import { changeAppState, pressHardwareBack } from '@test/device-events';
+import { advanceTime, relaunchApp, renderScoreboard } from '@test/render-app';
+import { getPreviewLabels } from '@test/round-entry-queries';
+import { confirmSeatChanges, openRound } from '@test/scoreboard-actions';
+import { getDisplayedTotals, getRoundSentences } from '@test/screen-queries';
+import {
+  fillRound,
+  getOptionName,
+  pressButton,
+  pressPlayerHeader,
+  selectOption,
+  typeOnKeypad,
+} from '@test/user-actions';
+import { screen } from '@testing-library/react-native';
+
+import { DRAFT_DEBOUNCE_MS } from '@/state/drafts';
+
+/** The preview of `fillRound()` with 4 players. */
+const DEFAULT_PREVIEW_LABELS = ['Camille +150', 'Hugo −50', 'Inès −50', 'Léo −50'];
+
+describe('process death', () => {
+  test('a taker and a contract are restored after the debounce interval', async () => {
+    const { database } = await renderScoreboard(buildGame());
+    await pressPlayerHeader('Hugo');
+    await selectOption('Contract', 'Petite');
+    await advanceTime(DRAFT_DEBOUNCE_MS);
+
+    await relaunchApp(database);
+    await pressButton('Resume');
+    await pressButton('Continue round');
+
+    expect(screen.getByRole('radio', { name: getOptionName('Taker', 'Hugo') })).toBeChecked();
+    expect(screen.getByRole('radio', { name: getOptionName('Contract', 'Petite') })).toBeChecked();
+  });
+
+  test('a draft is restored when the app enters the background before the debounce', async () => {
+    const { database } = await renderScoreboard(buildGame({ playerCount: 5 }));
+    await fillRound({ taker: 'Hugo', partner: 'Hugo', points: 40.5 });
+    await changeAppState('background');
+
+    await relaunchApp(database, { url: '/game/game-1/round' });
+
+    expect(getPreviewLabels()).toContain('Hugo −208');
+  });
+});
+
+describe('navigation', () => {
+  test('the back button keeps the draft', async () => {
+    await renderScoreboard(buildGame());
+    await fillRound();
+
+    await pressHardwareBack();
+    await pressButton('Continue round');
+
+    expect(getPreviewLabels()).toEqual(DEFAULT_PREVIEW_LABELS);
+  });
+
+  test('the back button in the bonus view returns to the form', async () => {
+    await renderScoreboard(buildGame());
+    await fillRound();
+    await pressButton('Poignée');
+
+    await pressHardwareBack();
+
+    expect(screen.getByRole('radio', { name: 'Taker, Camille' })).toBeChecked();
+  });
+
+  test('editing an old round keeps the draft of the new round', async () => {
+    await renderScoreboard(buildGame({ rounds: [{ takerId: 'leo' }] }));
+    await fillRound();
+    await pressButton('Close');
+
+    await openRound(1);
+    await typeOnKeypad(60);
+    await pressButton('Save');
+    await pressButton('Continue round');
+
+    expect(getPreviewLabels()).toEqual(DEFAULT_PREVIEW_LABELS);
+  });
+});
+
+describe('seat changes', () => {
+  beforeEach(async () => {
+    await renderScoreboard(buildGame());
+    await fillRound({ taker: 'Hugo' });
+    await pressButton('Close');
+    await pressButton('Manage players');
+  });
+
+  test('a draft whose taker was paused asks for the taker', async () => {
+    await pressButton('Pause Hugo');
+    await confirmSeatChanges();
+
+    await pressButton('Continue round');
+
+    expect(screen.getByRole('status')).toHaveTextContent('Choose the taker');
+  });
+
+  test('a draft whose taker was paused keeps its other fields', async () => {
+    await pressButton('Pause Hugo');
+    await confirmSeatChanges();
+
+    await pressPlayerHeader('Léo');
+    await pressButton('Save');
+
+    expect(getDisplayedTotals()).toEqual({ Camille: '−50', Hugo: '0', Inès: '−50', Léo: '+100' });
+  });
+
+  test('a draft asks for the partner after a fifth player joins', async () => {
+    await pressButton('Add Rose');
+    await pressButton('After Léo');
+    await confirmSeatChanges();
+
+    await pressButton('Continue round');
+
+    expect(screen.getByRole('status')).toHaveTextContent('Choose the partner');
+  });
+});
+
+describe('failed write', () => {
+  beforeEach(async () => {
+    const { database } = await renderScoreboard(buildGame());
+    await fillRound();
+    // Statement 1 is BEGIN, so statement 3 fails after a first row is written.
+    database.failStatement(3);
+    await pressButton('Save');
+  });
+
+  test('shows an error', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Could not save\./);
+  });
+
+  test('keeps the form', () => {
+    expect(getPreviewLabels()).toEqual(DEFAULT_PREVIEW_LABELS);
+  });
+
+  test('a retry saves one round', async () => {
+    await pressButton('Save');
+
+    expect(getRoundSentences()).toEqual([
+      'Round 1, Garde won by 0, taken by Camille, Camille +150, Hugo −50, Inès −50, Léo −50',
+    ]);
+  });
+});
