@@ -11,7 +11,9 @@ for (const state of GALLERY) {
   test(`axe reports no WCAG AA violation on ${state.name}`, async ({ app }) => {
     await openGalleryState(app, state);
 
+    // Legacy mode differs only for cross-origin frames, and saves opening a second page.
     const { violations } = await new AxeBuilder({ page: app.page })
+      .setLegacyMode()
       .withTags(WCAG_AA_TAGS)
       .analyze();
 

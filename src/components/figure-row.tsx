@@ -17,10 +17,16 @@ interface FigureRowProps extends Pick<
   /** A score is signed and coloured. */
   figure: string | { score: number };
   onPress?: () => void;
+  accessibilityHint?: string;
 }
 
 /** A labelled figure, which a screen reader reads as one element. */
-export function FigureRow({ figure, onPress, ...rowProps }: FigureRowProps): ReactElement {
+export function FigureRow({
+  figure,
+  onPress,
+  accessibilityHint,
+  ...rowProps
+}: FigureRowProps): ReactElement {
   const isText = typeof figure === 'string';
   const label = compact([
     rowProps.title,
@@ -45,7 +51,7 @@ export function FigureRow({ figure, onPress, ...rowProps }: FigureRowProps): Rea
     />
   );
   return onPress ? (
-    <Touchable aria-label={label} onPress={onPress}>
+    <Touchable aria-label={label} accessibilityHint={accessibilityHint} onPress={onPress}>
       {content}
     </Touchable>
   ) : (

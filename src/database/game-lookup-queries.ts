@@ -29,7 +29,7 @@ const getIdsByPlayersQuery = defineQuery((database) => {
     .from(gamePlayers)
     .groupBy(gamePlayers.gameId)
     .having(
-      sql`${count()} = ${playerCount} AND sum(${isInJsonArray(gamePlayers.playerId, 'playerIds')}) = ${playerCount}`,
+      sql`sum(${isInJsonArray(gamePlayers.playerId, 'playerIds')}) IN (${count()}, ${playerCount})`,
     )
     .prepare();
 });
@@ -50,7 +50,7 @@ export function selectGameCopies(database: Database, originalId: GameId): Game[]
   return selectGames(database, getCopyIdsQuery(database).all({ originalId }));
 }
 
-/** The games whose seats are exactly `playerIds`, in any order. */
+/** The games whose players are a subset or a superset of `playerIds`. */
 export function selectGamesWithPlayers(database: Database, playerIds: PlayerId[]): Game[] {
   return selectGames(
     database,

@@ -1,3 +1,5 @@
+import { unionBy } from 'es-toolkit/array';
+
 import type { Game } from './game';
 import { type GameMatch, haveEqualDeltas } from './game-comparison';
 import { dropUnusedRemovedSeats } from './game-seats';
@@ -5,7 +7,7 @@ import { getOriginalGameId } from './game-transfer';
 import type { PlayerId } from './player';
 import type { Round } from './round';
 import { scoreRound } from './round-scoring';
-import { getNextDealerId } from './seating';
+import { getNextDealerId, type Seat } from './seating';
 
 export const CONFLICT_RESOLUTIONS = ['keepLocal', 'replace', 'keepBoth'] as const;
 export type ConflictResolution = (typeof CONFLICT_RESOLUTIONS)[number];
@@ -22,7 +24,8 @@ export function copyGame(game: Game, id: Game['id']): Game {
 
 /** `incomingGame` under the identity of the local game. */
 export function replaceLocalGame(localGame: Game, incomingGame: Game): Game {
-  return { ...incomingGame, id: localGame.id, sourceGameId: localGame.sourceGameId };
+  const { id, sourceGameId } = localGame;
+  return { ...incomingGame, id, sourceGameId, title: incomingGame.title ?? localGame.title };
 }
 
 /** The deal follows the last of `rounds` when their count has changed and it names its dealer. */
@@ -48,9 +51,15 @@ export function replaceDifferingRounds(localGame: Game, incomingGame: Game): Gam
       rounds.push({ ...incomingRound, createdAt });
     }
   }
-  return dropUnusedRemovedSeats({
+  // A player who joined on the other phone is seated paused, since the local table may be full.
+  const pausedSeats = incomingGame.seats.map((seat): Seat => ({ ...seat, state: 'paused' }));
+  const game = {
     ...localGame,
-    dealerPlayerId: findDealerAfterImport(localGame, rounds),
+    seats: unionBy(localGame.seats, pausedSeats, (seat) => seat.playerId),
+  };
+  return dropUnusedRemovedSeats({
+    ...game,
+    dealerPlayerId: findDealerAfterImport(game, rounds),
     rounds,
   });
 }

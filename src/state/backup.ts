@@ -1,9 +1,11 @@
 import { compact } from 'es-toolkit/array';
+import { attemptAsync } from 'es-toolkit/util';
 import { atom } from 'jotai';
 
 import { selectAllGameIds } from '@/database/game-lookup-queries';
 import { selectGame } from '@/database/game-queries';
 import { mapInBatches } from '@/domain/batching';
+import { createFailure } from '@/domain/result';
 import { encodeBackup } from '@/formats/backup';
 import { createFileName } from '@/formats/file-name';
 
@@ -14,15 +16,18 @@ import { attemptShare, type ShareResult } from './sharing';
 
 export const shareBackupAtom = atom(null, async (get): Promise<ShareResult> => {
   const database = get(databaseAtom);
-  const games = compact(
-    await mapInBatches(selectAllGameIds(database), (gameId) => selectGame(database, gameId)),
+  const [, games] = await attemptAsync(() =>
+    mapInBatches(selectAllGameIds(database), (gameId) => selectGame(database, gameId)),
   );
+  if (!games) {
+    return createFailure({ kind: 'readFailed' });
+  }
   const createdAt = Date.now();
   const bytes = await encodeBackup({
     createdAt,
     settings: get(settingsAtom),
     players: get(playersAtom),
-    games,
+    games: compact(games),
   });
   if (!bytes.ok) {
     return bytes;

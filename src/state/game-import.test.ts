@@ -12,6 +12,7 @@ import * as fc from 'fast-check';
 
 import type { Game } from '@/domain/game';
 import { type ConflictResolution, resolveImportAction } from '@/domain/game-import';
+import { addPlayer } from '@/domain/game-seats';
 import type { ProfileMapping } from '@/domain/profile-matching';
 import { unwrapResult } from '@/domain/result';
 import { encodeGameCsv } from '@/formats/csv-export';
@@ -261,6 +262,26 @@ describe('a CSV', () => {
     const session = await launchSeededApp({ games: [EXTENDED_GAME] });
 
     expect((await planCsvImport(session, incomingGame)).match.relation).toBe(relation);
+  });
+
+  describe('exported on one side of a join', () => {
+    const joinedGame = appendRounds(unwrapResult(addPlayer(GAME, 'margot', 4)), [{}]);
+
+    test('is recognised when the local game has the newcomer', async () => {
+      const session = await launchSeededApp({ games: [joinedGame] });
+
+      expect((await planCsvImport(session, GAME)).match.relation).toBe('different');
+    });
+
+    test('seats the newcomer paused when the local game lacks them', async () => {
+      const session = await launchSeededApp({ games: [GAME] });
+
+      confirmImport(session, await planCsvImport(session, joinedGame));
+
+      expect(readAppState(session).games.map(({ seats }) => seats.at(-1))).toEqual([
+        { playerId: 'margot', state: 'paused' },
+      ]);
+    });
   });
 
   test('of another game of the same players is stored without a sourceGameId', async () => {

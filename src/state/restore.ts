@@ -4,6 +4,7 @@ import { atom } from 'jotai';
 
 import { selectAllGameIds, selectGameCopies } from '@/database/game-lookup-queries';
 import { writePreference } from '@/database/preference-queries';
+import { readBeforeWrite } from '@/database/transaction';
 import { mapInBatches } from '@/domain/batching';
 import type { Game, GameId } from '@/domain/game';
 import { type GamePairing, pairGameCopies } from '@/domain/game-comparison';
@@ -35,7 +36,7 @@ export interface RestoreChoices {
   resolutions: Record<GameId, ConflictResolution>;
 }
 
-/** Writes nothing. */
+/** Writes nothing. Rejects if a query fails. */
 export const planRestoreAtom = atom(
   null,
   async (get, _set, { createdAt, settings, players, games }: Backup): Promise<RestorePlan> => {
@@ -66,7 +67,10 @@ export const restoreBackupAtom = atom(
     plan: RestorePlan,
     { includesSettings, resolutions }: RestoreChoices,
   ): Promise<ActionResult> => {
-    const localGameIds = new Set(selectAllGameIds(get(databaseAtom)));
+    const localGameIds = readBeforeWrite(() => new Set(selectAllGameIds(get(databaseAtom))));
+    if (!localGameIds.ok) {
+      return localGameIds;
+    }
     const getGameToWrite = ({ incomingGame, match }: GamePairing): Game | null => {
       const action = resolveImportAction(match, resolutions[incomingGame.id] ?? 'keepLocal');
       if (action.kind === 'skip') {
@@ -76,7 +80,7 @@ export const restoreBackupAtom = atom(
       if (action.kind === 'overwrite') {
         return replaceLocalGame(action.match.localGame, game);
       }
-      return localGameIds.has(game.id) ? copyGame(game, randomUUID()) : game;
+      return localGameIds.value.has(game.id) ? copyGame(game, randomUUID()) : game;
     };
     const games = compact(await mapInBatches(plan.pairings, getGameToWrite));
     const settings = includesSettings ? plan.settings : get(settingsAtom);

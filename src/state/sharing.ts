@@ -17,7 +17,10 @@ import { playerByIdAtom } from './players';
 export { encodeGameCode } from '@/formats/game-code';
 export type { PrintableSheet };
 
-export type ShareResult<Value = void> = Result<Value, { kind: 'shareFailed' | 'exportTooLarge' }>;
+export type ShareResult<Value = void> = Result<
+  Value,
+  { kind: 'shareFailed' | 'exportTooLarge' | 'readFailed' }
+>;
 export type ImageSource = Omit<ViewImage, 'fileName'>;
 
 const FILE_FORMATS = {

@@ -1,4 +1,6 @@
+import { startOfToday } from 'date-fns/startOfToday';
 import { atom } from 'jotai';
+import { atomWithLazy } from 'jotai/utils';
 
 import { type Period, resolveDateRange } from '@/domain/date-range';
 import { isFeatureLocked } from '@/domain/entitlement';
@@ -49,11 +51,19 @@ export interface StatisticsReport extends Statistics {
   getPlayer: GetPlayer;
 }
 
+/** A new day invalidates the statistics, since periods such as `thisMonth` depend on it. */
+const currentDayAtom = atomWithLazy(() => startOfToday().getTime());
+
+export const refreshCurrentDayAtom = atom(null, (_get, set): void => {
+  set(currentDayAtom, startOfToday().getTime());
+});
+
 const includesDetailsAtom = atom((get) => !isFeatureLocked('detailedStats', get(entitlementAtom)));
 
 /** Jotai aborts `signal` when a dependency changes, which stops the remaining queries. */
 export const statisticsAtom = atom(async (get, { signal }): Promise<StatisticsReport> => {
   get(lastGameWriteAtom);
+  get(currentDayAtom);
   const { playerId, period, presentPlayerIds } = get(statisticsSelectionAtom);
   const filter = { ...resolveDateRange(period, Date.now()), presentPlayerIds };
   const request = { filter, playerId, includesDetails: get(includesDetailsAtom) };

@@ -4,6 +4,7 @@ export const errors = defineMessages({
   en: {
     writeFailed: 'Could not save. Nothing has changed, please try again.',
     storageFull: 'Could not save: this phone is full. Free up some space and try again.',
+    readFailed: 'Your games could not be read. Nothing has changed, please try again.',
     storeUnavailable: 'Store unavailable, try later',
     emptyName: 'Enter a name.',
     nameTooLong: 'A name has {{limit}} characters at most.',
@@ -70,6 +71,7 @@ export const errors = defineMessages({
     writeFailed: 'Enregistrement impossible. Rien n’a changé, réessayez.',
     storageFull:
       'Enregistrement impossible : le téléphone est plein. Libérez de la place et réessayez.',
+    readFailed: 'Lecture de vos parties impossible. Rien n’a changé, réessayez.',
     storeUnavailable: 'Boutique indisponible, réessayez plus tard',
     emptyName: 'Saisissez un nom.',
     nameTooLong: 'Un nom compte {{limit}} caractères au plus.',

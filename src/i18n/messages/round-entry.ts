@@ -58,8 +58,8 @@ export const roundEntry = defineMessages({
       defensePetitWithoutOudler: 'Check: the defence won the Petit but has no oudler.',
       chelemOnLostContract: 'Check: a chelem is made but the contract is lost.',
       defenseChelemOnWonContract: 'Check: the defence took every trick but the contract is won.',
-      tooManyPointsForOudlers: 'Check: the defence’s oudlers are worth more than its points.',
-      tooFewPointsForOudlers: 'Check: the attack’s oudlers are worth more than its points.',
+      tooManyPointsForOudlers: 'Check: too many points for these oudlers.',
+      tooFewPointsForOudlers: 'Check: too few points for these oudlers.',
     },
     breakdown: {
       title: 'The calculation',
@@ -158,8 +158,8 @@ export const roundEntry = defineMessages({
       chelemOnLostContract: 'À vérifier : le chelem est réussi mais le contrat chute.',
       defenseChelemOnWonContract:
         'À vérifier : la défense a tous les plis mais le contrat est fait.',
-      tooManyPointsForOudlers: 'À vérifier : les bouts de la défense valent plus que ses points.',
-      tooFewPointsForOudlers: 'À vérifier : les bouts de l’attaque valent plus que ses points.',
+      tooManyPointsForOudlers: 'À vérifier : trop de points pour ces bouts.',
+      tooFewPointsForOudlers: 'À vérifier : peu de points pour ces bouts.',
     },
     breakdown: {
       title: 'Le calcul',

@@ -9,7 +9,7 @@ import { ButtonRow } from '@/components/list-row';
 import { Box } from '@/components/primitives';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
 import type { PlayerWithInitials } from '@/domain/player-initials';
-import { statisticsSelectionAtom } from '@/state/statistics';
+import { DEFAULT_STATISTICS_SELECTION, statisticsSelectionAtom } from '@/state/statistics';
 
 interface PlayerRowProps {
   player: PlayerWithInitials;
@@ -22,7 +22,7 @@ export function PlayerRow({ player, gameCount, onOpenMenu }: PlayerRowProps): Re
   const { pushRoute } = useScreenNavigation();
   const updateStatisticsSelection = useSetAtom(statisticsSelectionAtom);
   const openStatistics = (): void => {
-    updateStatisticsSelection({ playerId: player.id });
+    updateStatisticsSelection({ ...DEFAULT_STATISTICS_SELECTION, playerId: player.id });
     pushRoute('/stats');
   };
   return (

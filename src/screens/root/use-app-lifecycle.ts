@@ -5,11 +5,13 @@ import { AppState } from 'react-native';
 import { servicesAtom } from '@/state/dependencies';
 import { flushDraftsAtom } from '@/state/drafts';
 import { applyOwnershipAtom } from '@/state/entitlement';
+import { refreshCurrentDayAtom } from '@/state/statistics';
 
 /** Refreshes the entitlement at launch and on foreground, and stores drafts on background. */
 export function useAppLifecycle(): void {
   const store = useAtomValue(servicesAtom).purchase;
   const applyOwnership = useSetAtom(applyOwnershipAtom);
+  const refreshCurrentDay = useSetAtom(refreshCurrentDayAtom);
   const flushDrafts = useSetAtom(flushDraftsAtom);
 
   useEffect(() => store.subscribe(applyOwnership), [store, applyOwnership]);
@@ -18,6 +20,7 @@ export function useAppLifecycle(): void {
     void store.refreshOwnership();
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') {
+        refreshCurrentDay();
         void store.refreshOwnership();
       } else {
         // The system can kill a background process before the debounce timer fires.
@@ -25,5 +28,5 @@ export function useAppLifecycle(): void {
       }
     });
     return () => subscription.remove();
-  }, [store, flushDrafts]);
+  }, [store, flushDrafts, refreshCurrentDay]);
 }

@@ -92,19 +92,21 @@ export function SaveFooter({
   return (
     <Footer variant="raised">
       <Box>
-        <Box minHeight={28} flexDirection="row" alignItems="center" gap="s">
+        {/* Has room for a one-line hint, so that the keypad does not move between two digits. */}
+        <Box minHeight={32} flexDirection="row" alignItems="center" gap="s">
           <Box flex={1}>
             <Text role="status" variant="label" color={summaryColor} maxFontSizeMultiplier={1.4}>
               {summary}
             </Text>
+            {hint !== undefined && (
+              <Text variant="small" color="highlightText" maxFontSizeMultiplier={1.4}>
+                {hint}
+              </Text>
+            )}
           </Box>
           {accessory}
         </Box>
-        {hint !== undefined && (
-          <Text variant="small" color="highlightText" marginBottom="xs" maxFontSizeMultiplier={1.4}>
-            {hint}
-          </Text>
-        )}
+
         <DeltaColumns players={players} deltas={deltas} />
       </Box>
       <ErrorBanner error={submission.writeError} />

@@ -9,7 +9,6 @@ import { countOutdatedRounds, recomputeRounds } from '@/domain/game-rules';
 import { updateGameAtom } from '@/state/game-actions';
 
 import { TotalsComparison } from '../shared/totals-comparison';
-import { usePlayerLookup } from '../shared/use-player-lookup';
 import type { HandleSaveResult } from './rule-editor';
 
 interface RecomputeButtonProps {
@@ -21,7 +20,6 @@ interface RecomputeButtonProps {
 export function RecomputeButton({ game, onSaveResult }: RecomputeButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const updateGame = useSetAtom(updateGameAtom);
-  const getPlayer = usePlayerLookup(game.seats);
   const [recomputedGame, setRecomputedGame] = useState<Game | null>(null);
   if (countOutdatedRounds(game) === 0) {
     return null;
@@ -45,7 +43,7 @@ export function RecomputeButton({ game, onSaveResult }: RecomputeButtonProps): R
           }
           onClose={() => setRecomputedGame(null)}
         >
-          <TotalsComparison gameBefore={game} gameAfter={recomputedGame} getPlayer={getPlayer} />
+          <TotalsComparison gameBefore={game} gameAfter={recomputedGame} />
         </ConfirmSheet>
       )}
     </>

@@ -13,7 +13,10 @@ import { formatScore } from '@/i18n/formatters';
 
 /** How the sample differs from a plain 4-player Garde, so that it depends on one rule. */
 export interface SampleScenario extends Partial<
-  Pick<ContractRoundInput, 'contract' | 'oudlers' | 'petitAuBout' | 'poigneeAttack' | 'chelem'>
+  Pick<
+    ContractRoundInput,
+    'contract' | 'oudlers' | 'takerPoints' | 'petitAuBout' | 'poigneeAttack' | 'chelem'
+  >
 > {
   activePlayerCount?: 4 | 5;
   followsPassedRound?: boolean;
@@ -59,7 +62,9 @@ export function SampleRound({
   const breakdown = calculateScoreBreakdown(round, rules);
   const description = compact([
     describeContract(t, round.contract, breakdown),
-    scenario.oudlers !== undefined && t('tarot.oudlerCount', { count: round.oudlers }),
+    scenario.oudlers !== undefined &&
+      round.chelem === 'none' &&
+      t('tarot.oudlerCount', { count: round.oudlers }),
     round.petitAuBout !== 'none' && t('tarot.petitAuBout'),
     round.poigneeAttack !== 'none' && t(`tarot.poigneeNames.${round.poigneeAttack}`),
     round.chelem !== 'none' && t(`tarot.chelemNames.${round.chelem}`),

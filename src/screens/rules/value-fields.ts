@@ -23,6 +23,13 @@ export interface ValueField extends ValueBinding {
 
 type NestedGroup = 'multipliers' | 'contractValues' | 'thresholds' | 'poignee' | 'chelem';
 
+const CHELEM_SAMPLE_CARDS = {
+  announcedMade: { oudlers: 3, takerPoints: 91 },
+  unannouncedMade: { oudlers: 3, takerPoints: 91 },
+  announcedFailed: { oudlers: 3, takerPoints: 85 },
+  defense: { oudlers: 0, takerPoints: 0 },
+} as const;
+
 function bindValue(
   rules: RuleSet,
   key: 'base' | 'petitBonus' | 'miseryValue' | 'pousseFactor',
@@ -123,7 +130,7 @@ function listChelemFields(t: TFunction, rules: RuleSet): ValueField[] {
     ...bindNestedValue(rules, 'chelem', chelem),
     title: t(`tarot.chelemNames.${chelem}`),
     range: 'score',
-    scenario: { chelem },
+    scenario: { chelem, ...CHELEM_SAMPLE_CARDS[chelem] },
   }));
 }
 

@@ -85,7 +85,11 @@ export function PlayerHeaders({ game, table }: { game: Game; table: Table }): Re
   };
 
   return (
-    <Box flexDirection="row" height={layout.headerHeight}>
+    <Box
+      flexDirection="row"
+      height={layout.headerHeight}
+      backgroundColor={layout.scrollsSideways ? 'header' : 'transparent'}
+    >
       <ModeIndicator width={layout.labelWidth} />
       {columnSeats.map((seat, columnIndex) => {
         const player = getPlayer(seat.playerId);

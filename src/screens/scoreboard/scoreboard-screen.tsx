@@ -64,7 +64,7 @@ function Scoreboard({ game }: GameProps): ReactElement {
   const { headerHeight, scrollsSideways, tableWidth } = table.layout;
   return (
     <Screen variant="felt">
-      <FeltHeader>
+      <FeltHeader isRounded={!scrollsSideways}>
         <TitleBar
           gameId={game.id}
           title={formatGameName(game)}

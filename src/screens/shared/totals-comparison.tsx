@@ -1,3 +1,5 @@
+import { keyBy, unionBy } from 'es-toolkit/array';
+import { useAtomValue } from 'jotai';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,60 +11,67 @@ import { ListRow } from '@/components/list-row';
 import { Box } from '@/components/primitives';
 import { ScoreText } from '@/components/score-text';
 import type { Game } from '@/domain/game';
-import type { GetPlayer } from '@/domain/player-initials';
+import type { Player } from '@/domain/player';
+import { createPlayerLookup } from '@/domain/player-initials';
 import { calculateTotals } from '@/domain/ranking';
 import { formatScore } from '@/i18n/formatters';
+import { playersAtom } from '@/state/players';
 
 interface TotalsComparisonProps {
   gameBefore: Game;
   gameAfter: Game;
-  getPlayer: GetPlayer;
+  /** Players of `gameAfter` that are not stored yet. */
+  newProfiles?: Player[];
 }
 
-/** One row per seat of `gameAfter`. */
 export function TotalsComparison({
   gameBefore,
   gameAfter,
-  getPlayer,
+  newProfiles = [],
 }: TotalsComparisonProps): ReactElement {
   const { t } = useTranslation();
-  const totalsBefore = calculateTotals({ seats: gameAfter.seats, rounds: gameBefore.rounds });
+  const profileById = keyBy([...useAtomValue(playersAtom), ...newProfiles], ({ id }) => id);
+  const seats = unionBy(gameAfter.seats, gameBefore.seats, (seat) => seat.playerId);
+  const getPlayer = createPlayerLookup(seats, profileById);
+  const totalsBefore = calculateTotals({ seats, rounds: gameBefore.rounds });
   return (
     <RowGroup>
-      {calculateTotals(gameAfter).map(({ playerId, total }, seatIndex) => {
-        const player = getPlayer(playerId);
-        const before = formatScore(totalsBefore[seatIndex]?.total ?? 0);
-        return (
-          <Box
-            key={playerId}
-            accessible
-            role="group"
-            aria-label={t('rules.totalChange', {
-              name: player.name,
-              before,
-              after: formatScore(total),
-            })}
-          >
-            <ListRow
-              title={player.name}
-              leading={<Avatar player={player} />}
-              value={before}
-              trailing={
-                <Box
-                  minWidth={84}
-                  flexDirection="row"
-                  alignItems="center"
-                  justifyContent="space-between"
-                  gap="xs"
-                >
-                  <Icon icon={ArrowRight} color="textMuted" size={16} />
-                  <ScoreText score={total} />
-                </Box>
-              }
-            />
-          </Box>
-        );
-      })}
+      {calculateTotals({ seats, rounds: gameAfter.rounds }).map(
+        ({ playerId, total }, seatIndex) => {
+          const player = getPlayer(playerId);
+          const before = formatScore(totalsBefore[seatIndex]?.total ?? 0);
+          return (
+            <Box
+              key={playerId}
+              accessible
+              role="group"
+              aria-label={t('rules.totalChange', {
+                name: player.name,
+                before,
+                after: formatScore(total),
+              })}
+            >
+              <ListRow
+                title={player.name}
+                leading={<Avatar player={player} />}
+                value={before}
+                trailing={
+                  <Box
+                    minWidth={84}
+                    flexDirection="row"
+                    alignItems="center"
+                    justifyContent="space-between"
+                    gap="xs"
+                  >
+                    <Icon icon={ArrowRight} color="textMuted" size={16} />
+                    <ScoreText score={total} />
+                  </Box>
+                }
+              />
+            </Box>
+          );
+        },
+      )}
     </RowGroup>
   );
 }

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import { atom, useAtom, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -69,6 +70,10 @@ export function LeaderboardSection({
           </>
         }
         figure={figures[sortKey]}
+        accessibilityHint={compact([
+          t(`stats.sortKeys.${sortKey}`),
+          rank && t('common.rank', { count: rank, ordinal: true }),
+        ]).join(', ')}
         hasStrongTitle
         onPress={() => updateSelection({ playerId })}
       />

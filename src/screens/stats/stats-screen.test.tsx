@@ -231,21 +231,18 @@ describe('filters', () => {
     expect(getTileLabels()).toEqual(['1 game', '10 rounds', '4 players']);
   });
 
-  test.failing(
-    'This month follows the calendar when the app returns in the next month',
-    async () => {
-      await renderStats();
-      await selectPeriod('This month');
-      await pressControl('tab', 'Home');
-      await changeAppState('background');
+  test('This month follows the calendar when the app returns in the next month', async () => {
+    await renderStats();
+    await selectPeriod('This month');
+    await pressControl('tab', 'Home');
+    await changeAppState('background');
 
-      jest.setSystemTime(new Date(2027, 1, 1, 9));
-      await changeAppState('active');
-      await pressAndReload('tab', 'Stats');
+    jest.setSystemTime(new Date(2027, 1, 1, 9));
+    await changeAppState('active');
+    await pressAndReload('tab', 'Stats');
 
-      expect(screen.getByRole('heading', { name: 'No rounds to show' })).toBeVisible();
-    },
-  );
+    expect(screen.getByRole('heading', { name: 'No rounds to show' })).toBeVisible();
+  });
 
   test('the table filter keeps the games where every selected player sat', async () => {
     await renderStats();

@@ -82,7 +82,10 @@ function ImagePreview({ game }: GameProps): ReactElement {
               variant="secondary"
               isCompact
               flexGrow={1}
-              onPress={openSystemSettings}
+              onPress={() => {
+                setIsPermissionDenied(false);
+                openSystemSettings();
+              }}
             />
           )}
         </Box>

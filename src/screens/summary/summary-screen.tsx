@@ -51,7 +51,24 @@ function Summary({ game }: GameProps): ReactElement {
         </ScreenHeader>
       </FeltHeader>
       {hasRounds ? (
-        <ScrollContent feltContent={<Podium ranking={ranking} getPlayer={getPlayer} isAnimated />}>
+        <ScrollContent
+          feltContent={
+            <>
+              {game.title !== null && (
+                <Text
+                  variant="score"
+                  color="onHeader"
+                  textAlign="center"
+                  paddingHorizontal="l"
+                  paddingBottom="xs"
+                >
+                  {game.title}
+                </Text>
+              )}
+              <Podium ranking={ranking} getPlayer={getPlayer} isAnimated />
+            </>
+          }
+        >
           <RankingList ranking={ranking.slice(PODIUM_SIZE)} getPlayer={getPlayer} />
           <GameChartCard game={game} getPlayer={getPlayer} />
           <RematchRow game={game} dealerName={getPlayer(game.dealerPlayerId).name} />

@@ -214,8 +214,7 @@ test('a failed write shows an error, keeps the preview and stores nothing', asyn
   expect(countStoredRows(database, 'players')).toBe(0);
 });
 
-// Each case causes an unhandled promise rejection, which test.failing cannot expect.
-describe.skip('a failed read', () => {
+describe('a failed read', () => {
   test('while creating a backup shows an error', async () => {
     const { database } = await renderApp({ url: '/backup' });
     database.failStatement();

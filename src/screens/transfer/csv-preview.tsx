@@ -19,6 +19,10 @@ export function CsvPreview({ sheet }: { sheet: ScoreSheet }): ReactElement {
   const [rowMode, setRowMode] = useState<ScoreSheetOptions['rowMode']>('deltas');
   const transfer = convertScoreSheet(sheet, { rowMode, createdAt });
 
+  const hasTotalRow = sheet.unlabelledTotalRow
+    ? rowMode === 'deltas'
+    : sheet.totalRowNumber !== null;
+
   const rowModeField = sheet.isPlain && (
     <OptionGroup
       label={t('transfer.preview.rowMode')}
@@ -57,7 +61,7 @@ export function CsvPreview({ sheet }: { sheet: ScoreSheet }): ReactElement {
     >
       {rowModeField}
 
-      {sheet.totalRowNumber !== null && (
+      {hasTotalRow && (
         <Text variant="caption" paddingHorizontal="xs">
           {t('transfer.preview.totalRow', { rowNumber: sheet.totalRowNumber })}
         </Text>

@@ -240,7 +240,7 @@ describe('a game that is already on the phone', () => {
     expect(getDisplayedTotals().Camille).toBe('+300');
   });
 
-  test.failing('the comparison includes a player who joined only the local game', async () => {
+  test('the comparison includes a player who joined only the local game', async () => {
     const game = buildGame({ playerCount: 3, rounds: buildDefaultRounds(2) });
     const localGame = appendRounds(unwrapResult(addPlayer(game, 'leo', 3)), [{ takerId: 'leo' }]);
 

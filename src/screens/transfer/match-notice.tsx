@@ -1,4 +1,3 @@
-import { keyBy } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +6,6 @@ import { ChoiceList } from '@/components/choice-list';
 import { Section } from '@/components/section';
 import type { GameMatch } from '@/domain/game-comparison';
 import type { ConflictResolution } from '@/domain/game-import';
-import { createPlayerLookup } from '@/domain/player-initials';
 import type { ImportPlan } from '@/state/game-import';
 
 import { TotalsComparison } from '../shared/totals-comparison';
@@ -38,10 +36,6 @@ export function MatchNotice({
       />
     );
   }
-  const getPlayer = createPlayerLookup(
-    game.seats,
-    keyBy(Object.values(profiles.profileByIncomingId), ({ id }) => id),
-  );
   return (
     <>
       <Banner
@@ -53,7 +47,11 @@ export function MatchNotice({
         onChange={onChangeResolution}
       />
       <Section title={t('transfer.preview.comparison')}>
-        <TotalsComparison gameBefore={match.localGame} gameAfter={game} getPlayer={getPlayer} />
+        <TotalsComparison
+          gameBefore={match.localGame}
+          gameAfter={game}
+          newProfiles={profiles.newProfiles}
+        />
       </Section>
     </>
   );

@@ -3,6 +3,7 @@ import { useSetAtom } from 'jotai';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { RowGroup } from '@/components/card';
 import { FigureRow } from '@/components/figure-row';
@@ -90,9 +91,17 @@ export function RestorePreview({ backup }: { backup: Backup }): ReactElement {
   const { t } = useTranslation();
   const planRestore = useSetAtom(planRestoreAtom);
   const [plan, setPlan] = useState<RestorePlan | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
   useEffect(() => {
-    void planRestore(backup).then(setPlan);
+    void planRestore(backup).then(setPlan, () => setHasFailed(true));
   }, [planRestore, backup]);
+  if (hasFailed) {
+    return (
+      <ScrollContent>
+        <ErrorBanner error={{ kind: 'readFailed' }} />
+      </ScrollContent>
+    );
+  }
   return plan ? (
     <RestoreForm plan={plan} />
   ) : (
