@@ -22,7 +22,9 @@ export function applyDatabaseFault(
   faultName: string,
 ): Database {
   if (faultName === 'corrupt') {
-    return new sqlJs.Database(database.export().fill(0xff, FILE_HEADER_BYTE_COUNT));
+    const corruptBytes = database.export().fill(0xff, FILE_HEADER_BYTE_COUNT);
+    // sql.js exports through SQLite, which refuses a corrupt file. A phone reads the file itself.
+    return Object.assign(new sqlJs.Database(corruptBytes), { export: () => corruptBytes });
   }
   const statements = FAULT_STATEMENTS[faultName];
   if (statements === undefined) {

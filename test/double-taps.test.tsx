@@ -441,43 +441,20 @@ const SERVICE_CASES = [
   { url: '/settings', name: 'Restore purchase', service: 'purchase', method: 'restore' },
 ];
 
-/** `failingTitles` lists the controls that have no guard against that timing yet. */
 const TIMINGS = [
   {
     timing: 'before the next render',
     tapTwice: tapTwiceBeforeRender,
-    failingTitles: [
-      'Home, Delete',
-      'Players, Save a name',
-      'Players, Delete',
-      'Players, Restore',
-      'Players, Merge',
-      'New game, Start',
-      'New game, Add a profile',
-      'Scoreboard, Finish the game',
-      'Scoreboard, Resume',
-      'Scoreboard, Save the title',
-      'Scoreboard, Save the date',
-      'Scoreboard, replacement player',
-      'Manage players, Discard',
-      'Game rules, Save',
-      'Game rules, Recompute',
-      'Summary, Rematch',
-      'Import, Import the game',
-    ],
   },
   {
     timing: 'with a render between them',
     tapTwice: tapTwiceAroundRender,
-    failingTitles: ['New game, Add a profile', 'Scoreboard, Resume'],
   },
 ];
 
-describe.each(TIMINGS)('two taps $timing', ({ tapTwice, failingTitles }) => {
+describe.each(TIMINGS)('two taps $timing', ({ tapTwice }) => {
   for (const { title, expected, ...scenario } of CONTROL_CASES) {
-    const defineTest = failingTitles.includes(title) ? test.failing : test;
-
-    defineTest(`${title} acts once`, async () => {
+    test(`${title} acts once`, async () => {
       expect(await runScenario(scenario, tapTwice)).toEqual({ ...DEFAULT_OUTCOME, ...expected });
     });
   }

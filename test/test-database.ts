@@ -33,7 +33,7 @@ export async function openTestDatabase(fileBytes?: Uint8Array) {
     failStatement: (offset = 1) => {
       failingStatementNumber = executedStatements.length + offset;
     },
-    applyFault: (faultName: 'corrupt' | 'newer' | 'migration' | 'full') => {
+    applyFault: (faultName: 'corrupt' | 'newer' | 'migration' | 'invalidRow' | 'full') => {
       sqlite = applyDatabaseFault(sqlJs, sqlite, faultName);
     },
   };

@@ -8,6 +8,7 @@ import { Icon } from './icon';
 import { Text } from './primitives';
 import { Spinner } from './spinner';
 import { Touchable } from './touchable';
+import { useSinglePress } from './use-single-press';
 
 const VARIANT_COLORS = {
   primary: { background: 'accent', foreground: 'onAccent' },
@@ -44,12 +45,13 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useAppTheme();
   const { background, foreground } = VARIANT_COLORS[variant];
+  const handlePress = useSinglePress(onPress);
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled}
-      onPress={isBusy ? undefined : () => onPress()}
+      onPress={isBusy ? undefined : handlePress}
       style={[
         styles.button,
         isCompact && styles.compact,

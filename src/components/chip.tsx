@@ -8,6 +8,7 @@ import { playSelectionHaptic } from './haptics';
 import { Icon } from './icon';
 import { FITTED_TEXT_PROPS, Text } from './primitives';
 import { Touchable } from './touchable';
+import { useSinglePress } from './use-single-press';
 
 interface ChipProps {
   label: string;
@@ -30,10 +31,10 @@ export function Chip({
 }: ChipProps): ReactElement {
   const { colors } = useAppTheme();
   const unselectedColor = actionIcon ? 'accent' : 'text';
-  const handlePress = (): void => {
+  const handlePress = useSinglePress(() => {
     playSelectionHaptic();
     onPress();
-  };
+  });
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Icon } from './icon';
 import { Box, Text } from './primitives';
 import { Touchable } from './touchable';
+import { useSinglePress } from './use-single-press';
 
 export interface ListRowProps {
   title: string;
@@ -91,9 +92,10 @@ export function ButtonRow({
   trailing,
   ...rowProps
 }: ButtonRowProps): ReactElement {
+  const handlePress = useSinglePress(onPress);
   const label = [rowProps.title, rowProps.value, rowProps.subtitle].filter(Boolean).join(', ');
   return (
-    <Touchable aria-label={accessibilityLabel ?? label} onPress={() => onPress()}>
+    <Touchable aria-label={accessibilityLabel ?? label} onPress={handlePress}>
       <ListRow
         {...rowProps}
         trailing={

@@ -148,3 +148,19 @@ export function reconcileDraft(draft: RoundDraft, context: DraftContext): RoundD
     bonuses: isEqual(bonuses, draft.bonuses) ? draft.bonuses : bonuses,
   };
 }
+
+export function replaceDraftPlayer(
+  draft: RoundDraft,
+  oldPlayerId: PlayerId,
+  newPlayerId: PlayerId,
+): RoundDraft {
+  const replaceId = (playerId: PlayerId): PlayerId =>
+    playerId === oldPlayerId ? newPlayerId : playerId;
+  const { takerId, call, bonuses } = draft;
+  return {
+    ...draft,
+    takerId: takerId && replaceId(takerId),
+    call: call?.partnerId ? { partnerId: replaceId(call.partnerId) } : call,
+    bonuses: { ...bonuses, miseres: bonuses.miseres.map(replaceId) },
+  };
+}

@@ -1,5 +1,6 @@
 import { MAX_DEALT_PLAYER_COUNT, MIN_DEALT_PLAYER_COUNT } from './limits';
 import type { PlayerId } from './player';
+import type { RuleSet } from './rule-set';
 
 // Game codes and files store indexes into these arrays: append new values, never reorder.
 export const CONTRACTS = ['petite', 'pousse', 'garde', 'gardeSans', 'gardeContre'] as const;
@@ -147,4 +148,9 @@ export function listPoignees({
   'none'
 >[] {
   return [poigneeAttack, poigneeDefense, secondPoignee].filter((poignee) => poignee !== 'none');
+}
+
+/** A declaration stays editable after the rule is switched off, although it no longer scores. */
+export function allowsMisere(bonuses: Pick<Bonuses, 'miseres'>, rules: RuleSet): boolean {
+  return rules.miseryEnabled || bonuses.miseres.length > 0;
 }

@@ -31,7 +31,7 @@ export interface UndoSnapshot {
   action: UndoableAction;
   /** The game before `action`. */
   game: Game;
-  /** The draft that was deleted with the game. */
+  /** The draft before `action`, if `action` changed it. */
   draft?: RoundDraft | null;
   createdAt: number;
 }

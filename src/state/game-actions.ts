@@ -8,7 +8,7 @@ import { createFailure, createSuccess } from '@/domain/result';
 import type { RoundDraft } from '@/domain/round-draft';
 
 import { type ActionResult, commitAtom, type UndoableAction, undoSnapshotAtom } from './commit';
-import { markDraftStoredAtom, readDraft } from './drafts';
+import { getDraftAtom, getHasDraftAtom, markDraftStoredAtom, readDraft } from './drafts';
 import { getGameAtom, invalidateGameQueriesAtom, lastGameWriteAtom, readGame } from './games';
 
 export interface GameNotFoundError {
@@ -55,10 +55,16 @@ export const updateGameAtom = atom(
     if (!storedGame) {
       return createFailure({ kind: 'gameNotFound' });
     }
+    const draft = options.draft === undefined ? undefined : get(getDraftAtom(game.id));
     const now = Date.now();
     const result = set(commitGameAtom, storedGame, { ...game, updatedAt: now }, options.draft);
     if (result.ok && options.undoableAction) {
-      set(undoSnapshotAtom, { action: options.undoableAction, game: storedGame, createdAt: now });
+      set(undoSnapshotAtom, {
+        action: options.undoableAction,
+        game: storedGame,
+        draft,
+        createdAt: now,
+      });
     }
     return result;
   },
@@ -98,8 +104,12 @@ export const restoreGameSnapshotAtom = atom(null, (get, set): ActionResult => {
   if (!snapshot) {
     return createSuccess(undefined);
   }
-  const storedGame = readBeforeWrite(() => readGame(get, snapshot.game.id));
-  return storedGame.ok
-    ? set(commitGameAtom, storedGame.value, snapshot.game, snapshot.draft)
-    : storedGame;
+  const { action, game, draft } = snapshot;
+  const storedGame = readBeforeWrite(() => readGame(get, game.id));
+  if (!storedGame.ok) {
+    return storedGame;
+  }
+  // An undone round becomes the draft again, unless the user has started entering the next one.
+  const hasNewerDraft = action.kind === 'roundSaved' && get(getHasDraftAtom(game.id));
+  return set(commitGameAtom, storedGame.value, game, hasNewerDraft ? undefined : draft);
 });

@@ -1,6 +1,7 @@
 import { atom, type Getter } from 'jotai';
 
 import { type GameListItem, selectGameList } from '@/database/game-list-queries';
+import { MAX_ACTIVE_PLAYER_COUNT } from '@/domain/limits';
 import type { Player, PlayerId } from '@/domain/player';
 import { createPlayerLookup, type PlayerWithInitials } from '@/domain/player-initials';
 import { getLeaderIds } from '@/domain/ranking';
@@ -78,5 +79,10 @@ export const loadNextGamePageAtom = atom(null, (get, set): void => {
 /** The players who were still at the table of the newest game, in seat order. */
 export const lastTablePlayersAtom = atom((get): Player[] => {
   const players = readGameOverviews(get, '', 1).flatMap((game) => game.players);
-  return players.filter(({ state, archived }) => state === 'active' && !archived);
+  const remainingPlayers = players.filter(
+    ({ state, archived }) => state !== 'removed' && !archived,
+  );
+  return remainingPlayers.length > MAX_ACTIVE_PLAYER_COUNT
+    ? remainingPlayers.filter(({ state }) => state === 'active')
+    : remainingPlayers;
 });

@@ -25,9 +25,9 @@ const setupOverridesAtom = atom<Partial<GameSetup>>({});
 export const gameSetupAtom = atom(
   (get): GameSetup => {
     const overrides = get(setupOverridesAtom);
-    // A profile can be deleted or merged between two visits to the screen.
+    // A profile can be archived, deleted or merged between two visits to the screen.
     const playerIds = (overrides.playerIds ?? []).filter(
-      (playerId) => playerId in get(playerByIdAtom),
+      (playerId) => get(playerByIdAtom)[playerId]?.archived === false,
     );
     return {
       title: null,

@@ -26,7 +26,8 @@ export function PlayerEditorSheet({ player, onClose }: PlayerEditorSheetProps): 
   const savePlayer = useSetAtom(savePlayerAtom);
   const initialName = player?.name ?? '';
   const [name, setName] = useState(initialName);
-  const [color, setColor] = useState(player?.color ?? pickLeastUsedColor(players));
+  const initialColor = player?.color ?? pickLeastUsedColor(players);
+  const [color, setColor] = useState(initialColor);
   const [error, setError] = useState<SavePlayerError | null>(null);
   const colorNames = t('players.colorNames', { returnObjects: true });
 
@@ -46,7 +47,7 @@ export function PlayerEditorSheet({ player, onClose }: PlayerEditorSheetProps): 
   return (
     <Sheet
       title={t(player ? 'players.editPlayer' : 'players.newPlayer')}
-      hasUnsavedChanges={name !== initialName}
+      hasUnsavedChanges={name !== initialName || color !== initialColor}
       onClose={onClose}
       footer={<Button label={t('common.save')} onPress={submitProfile} />}
     >

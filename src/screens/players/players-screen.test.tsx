@@ -83,7 +83,7 @@ describe('editor', () => {
     expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
   });
 
-  test.failing('the back button asks before discarding a changed colour', async () => {
+  test('the back button asks before discarding a changed colour', async () => {
     await renderPlayers();
     await pressPlayerAction('Hugo', 'Name and colour');
     await pressControl('radio', 'Olive');
@@ -124,7 +124,7 @@ describe('removal', () => {
     expect(getLabels(/^Add /)).toEqual(['Add Camille', 'Add Élise', 'Add Inès']);
   });
 
-  test.failing('archiving a profile unseats it from a game that was not started', async () => {
+  test('archiving a profile unseats it from a game that was not started', async () => {
     await renderPlayers();
     await openNewGame();
     await pressButton('Add Hugo');

@@ -42,7 +42,6 @@ test.each(['newer', 'migration'])(
 
 test('a corrupt database is shared with its journal', async () => {
   const { services } = await renderApp({ database: await createFaultyDatabase('corrupt') });
-  // sql.js cannot export a corrupt database, whereas a phone reads the files without SQLite.
   const databaseFiles = { 'tarot.db': Uint8Array.of(1, 2), 'tarot.db-wal': Uint8Array.of(3) };
   jest.spyOn(services.database, 'readDatabaseFiles').mockResolvedValue(databaseFiles);
 

@@ -20,6 +20,7 @@ import type { DisplayableError } from '@/i18n/error-message';
 import type { Services } from '@/services/services';
 import { servicesAtom } from '@/state/dependencies';
 import { invalidateGameQueriesAtom } from '@/state/games';
+import { playersAtom } from '@/state/players';
 import { shareDatabaseFiles } from '@/state/sharing';
 import type { DatabaseStartupError } from '@/state/startup';
 import { useAppTheme } from '@/theme/theme';
@@ -93,9 +94,11 @@ export function FailureScreen({
 export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const services = useAtomValue(servicesAtom);
   const invalidateGameQueries = useSetAtom(invalidateGameQueriesAtom);
+  const refreshPlayers = useSetAtom(playersAtom);
   const retryRender = (): void => {
     // An atom caches the error of a failed query until a dependency changes.
     invalidateGameQueries();
+    refreshPlayers();
     void retry();
   };
   return (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { OptionGrid } from '@/components/option-group';
 import type { GetPlayer } from '@/domain/player-initials';
-import { type Bonuses, listPoignees } from '@/domain/round';
+import { allowsMisere, type Bonuses, listPoignees } from '@/domain/round';
 import type { RuleSet } from '@/domain/rule-set';
 import { joinNames, NO_VALUE } from '@/i18n/formatters';
 
@@ -28,7 +28,9 @@ export function BonusChips({ rules, bonuses, getPlayer, onPress }: BonusChipsPro
     chelem: chelem === 'none' ? '' : t(`roundEntry.chelemLabels.${chelem}`),
     misere: joinNames(uniq(miseres).map(getPlayer)),
   };
-  const bonusNames = BONUS_NAMES.filter((name) => name !== 'misere' || rules.miseryEnabled);
+  const bonusNames = BONUS_NAMES.filter(
+    (name) => name !== 'misere' || allowsMisere(bonuses, rules),
+  );
   return (
     <OptionGrid
       label={t('roundEntry.bonuses')}

@@ -10,7 +10,7 @@ import { ScrollContent } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { Section } from '@/components/section';
 import { useBackHandler } from '@/components/use-back-handler';
-import type { Bonuses, Lineup } from '@/domain/round';
+import { allowsMisere, type Bonuses, type Lineup } from '@/domain/round';
 import type { RuleSet } from '@/domain/rule-set';
 
 import { BonusFields } from './bonus-fields';
@@ -67,7 +67,7 @@ export function BonusView({
         <BonusFields
           players={lineup.dealtPlayerIds.map(entry.getPlayer)}
           bonuses={bonuses}
-          allowsMisere={rules.miseryEnabled}
+          allowsMisere={allowsMisere(bonuses, rules)}
           showsRareBonuses={showsRareBonuses}
           onChange={(changes) =>
             onUpdateDraft((draft) => ({ ...draft, bonuses: { ...draft.bonuses, ...changes } }))

@@ -3,8 +3,10 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/banner';
 import { getCurrentRules, getNextLineup, getRoundRules } from '@/domain/game';
 import { getInsertionLineup } from '@/domain/game-rounds';
+import { createPointsInput } from '@/domain/points-input';
 import {
   type ContractRoundInput,
   getLineup,
@@ -12,9 +14,10 @@ import {
   type RoundMetadata,
 } from '@/domain/round';
 import { createDraftFromRound, createEmptyDraft, isDraftEmpty } from '@/domain/round-draft';
-import { getDraftAtom, updateDraftAtom } from '@/state/drafts';
+import { getDraftAtom, getHasDraftAtom, updateDraftAtom } from '@/state/drafts';
 import { settingsAtom } from '@/state/settings';
 
+import { ResumedDraftNotice } from './resumed-draft-notice';
 import type { RoundEntry } from './round-entry';
 import { RoundForm } from './round-form';
 
@@ -24,6 +27,12 @@ export function NextRoundForm({ entry }: { entry: RoundEntry }): ReactElement {
   const { pointsMode } = useAtomValue(settingsAtom);
   const storedDraft = useAtomValue(getDraftAtom(game.id));
   const updateDraft = useSetAtom(updateDraftAtom);
+  const hasDraft = useAtomValue(getHasDraftAtom(game.id));
+  const [isResumed, setIsResumed] = useState(hasDraft);
+  const clearDraft = (): void => {
+    updateDraft(game.id, ({ takerId }) => ({ ...createEmptyDraft(pointsMode), takerId }));
+    setIsResumed(false);
+  };
   return (
     <RoundForm
       entry={entry}
@@ -35,6 +44,7 @@ export function NextRoundForm({ entry }: { entry: RoundEntry }): ReactElement {
       rawDraft={storedDraft ?? createEmptyDraft(pointsMode)}
       onUpdateRawDraft={(getNextDraft) => updateDraft(game.id, getNextDraft)}
       hasUnsavedChanges={false}
+      notice={isResumed && <ResumedDraftNotice onClear={clearDraft} />}
     />
   );
 }
@@ -65,9 +75,19 @@ interface EditedRoundFormProps {
 
 export function EditedRoundForm({ entry, round }: EditedRoundFormProps): ReactElement {
   const { t } = useTranslation();
-  const [initialDraft] = useState(() => createDraftFromRound(round));
-  const [draft, setDraft] = useState(initialDraft);
+  const { pointsMode } = useAtomValue(settingsAtom);
   const rules = getCurrentRules(entry.game);
+  const [initialDraft] = useState(() => {
+    const recordedDraft = createDraftFromRound(round);
+    // The cards behind recorded points are unknown, so only a margin can be restored.
+    return pointsMode === 'margin' && round.kind === 'contract'
+      ? {
+          ...recordedDraft,
+          points: createPointsInput('margin', round.takerPoints, rules.thresholds[round.oudlers]),
+        }
+      : recordedDraft;
+  });
+  const [draft, setDraft] = useState(initialDraft);
   const haveRulesChanged = !isEqual(rules, getRoundRules(entry.game, round));
   return (
     <RoundForm
@@ -76,7 +96,7 @@ export function EditedRoundForm({ entry, round }: EditedRoundFormProps): ReactEl
       rawDraft={draft}
       onUpdateRawDraft={setDraft}
       hasUnsavedChanges={!isEqual(draft, initialDraft)}
-      notice={haveRulesChanged ? t('roundEntry.rulesChanged') : undefined}
+      notice={haveRulesChanged && <Banner message={t('roundEntry.rulesChanged')} />}
     />
   );
 }

@@ -48,7 +48,7 @@ describe('edit', () => {
     expect(getPreviewLabels()).toContain('Hugo −38');
   });
 
-  test.failing('shows a recorded Misère after its rule is switched off', async () => {
+  test('shows a recorded Misère after its rule is switched off', async () => {
     const game = buildGame({ rules: { miseryEnabled: true }, rounds: [{ miseres: ['hugo'] }] });
     await renderScoreboard(changeGameRules(game, buildRules()));
 

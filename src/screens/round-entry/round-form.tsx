@@ -1,6 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { Banner } from '@/components/banner';
 import { Screen, ScrollContent } from '@/components/screen';
 import { MISSING_POINTS_KINDS } from '@/domain/draft-resolution';
 import { calculatePousseMultiplier } from '@/domain/pousse';
@@ -27,7 +26,8 @@ interface RoundFormProps {
   rawDraft: RoundDraft;
   onUpdateRawDraft: UpdateDraft;
   hasUnsavedChanges: boolean;
-  notice?: string;
+  /** Shown above the steps. */
+  notice?: ReactNode;
 }
 
 /** The form of a contract or all-passed round. */
@@ -78,7 +78,7 @@ export function RoundForm({
             onDeleteRound={submission.deleteRound}
           />
           <ScrollContent isDense revealsEnd={needsOnlyPoints}>
-            {notice !== undefined && <Banner message={notice} />}
+            {notice}
             {draft.isPassed ? (
               <PassedNotice entry={entry} rules={context.rules} onUpdateDraft={updateDraft} />
             ) : (

@@ -1,4 +1,4 @@
-import { useSetAtom } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +10,9 @@ import { useToast } from '@/components/toast';
 import type { Game } from '@/domain/game';
 import { replacePlayer } from '@/domain/game-corrections';
 import type { Player } from '@/domain/player';
+import { replaceDraftPlayer } from '@/domain/round-draft';
 import { getSeatedPlayerIds } from '@/domain/seating';
+import { getDraftAtom } from '@/state/drafts';
 import { updateGameAtom } from '@/state/game-actions';
 
 import { NewPlayerSheet } from '../shared/new-player-sheet';
@@ -27,6 +29,7 @@ export function ReplacePlayerSheet({
   const { t } = useTranslation();
   const { handleResult } = useToast();
   const updateGame = useSetAtom(updateGameAtom);
+  const draft = useAtomValue(getDraftAtom(game.id));
   const getPlayer = usePlayerLookup(game.seats);
   const [oldPlayer, setOldPlayer] = useState<Player | null>(null);
   const [isCreating, setIsCreating] = useState(false);
@@ -46,7 +49,10 @@ export function ReplacePlayerSheet({
     const transition = replacePlayer(game, oldPlayer.id, newPlayer.id);
     handleResult(
       transition.ok
-        ? updateGame(transition.value, { undoableAction: { kind: 'playerReplaced' } })
+        ? updateGame(transition.value, {
+            undoableAction: { kind: 'playerReplaced' },
+            draft: draft && replaceDraftPlayer(draft, oldPlayer.id, newPlayer.id),
+          })
         : transition,
       onClose,
     );

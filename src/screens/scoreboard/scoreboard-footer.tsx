@@ -41,7 +41,7 @@ export function ScoreboardFooter({
       {progress && <EndConditionStatus progress={progress} />}
       <NextRoundStatus game={game} getPlayer={getPlayer} />
       {game.status === 'finished' ? (
-        <Box flexDirection="row" gap="s">
+        <Box key="finished" flexDirection="row" gap="s">
           <Button
             label={t('scoreboard.resumeGame')}
             icon={Play}

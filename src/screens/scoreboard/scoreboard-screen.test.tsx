@@ -111,10 +111,10 @@ describe('rows', () => {
     expect(getRoundSentences()[1]).toMatch(/Camille \+100, Hugo \+100, Inès −100, Léo −100$/);
   });
 
-  test.failing('running totals are labelled, so that they are not read as deltas', async () => {
+  test('running totals are labelled, so that they are not read as deltas', async () => {
     await renderScoreboard(ONE_ROUND_GAME, { settings: { scoreboardMode: 'runningTotals' } });
 
-    expect(screen.getByText(/Running totals/)).toBeVisible();
+    expect(screen.getByRole('img', { name: 'Running totals' })).toBeVisible();
   });
 
   test('a game of two days has one subtotal per day', async () => {
@@ -184,7 +184,7 @@ describe('corrections', () => {
     expect(getHeaderLabels()[1]).toBe('Rose, −50, Dealer');
   });
 
-  test.failing('a replacement player becomes the taker of the draft', async () => {
+  test('a replacement player becomes the taker of the draft', async () => {
     await renderScoreboard(buildGame());
     await fillRound({ taker: 'Hugo' });
     await pressButton('Close');

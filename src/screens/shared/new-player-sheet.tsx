@@ -68,7 +68,13 @@ export function NewPlayerSheet({ caption, onCreated, onClose }: NewPlayerSheetPr
             flexGrow={1}
             onPress={submitAndClose}
           />
-          <Button label={t('players.add')} icon={Plus} flexGrow={2} onPress={submitName} />
+          <Button
+            label={t('players.add')}
+            icon={Plus}
+            flexGrow={2}
+            isDisabled={!hasName}
+            onPress={submitName}
+          />
         </Box>
       }
     >
@@ -76,7 +82,7 @@ export function NewPlayerSheet({ caption, onCreated, onClose }: NewPlayerSheetPr
         ref={inputRef}
         error={error}
         onChangeName={changeName}
-        onSubmit={submitName}
+        onSubmit={hasName ? submitName : onClose}
         onRestored={acceptPlayer}
       />
       {caption !== undefined && (
