@@ -1,31 +1,39 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 interface EntranceProps extends ViewProps {
-  isEnabled?: boolean;
   fromOffsetY?: number;
   fromScale?: number;
   durationMs?: number;
+  /** The animation plays again whenever this changes. */
+  replayKey?: number;
 }
 
-/** Animates its children into position on mount, unless the system asks for reduced motion. */
+/** Animates its children into position. `withTiming` follows the reduced-motion setting. */
 export function Entrance({
-  isEnabled = true,
   fromOffsetY = 0,
   fromScale = 1,
   durationMs = 240,
+  replayKey,
   style,
   ...props
 }: EntranceProps): ReactElement {
-  const isMotionReduced = useReducedMotion();
-  const animation: CSSAnimationProperties = {
-    animationName: {
-      from: { transform: [{ translateY: fromOffsetY }, { scale: fromScale }] },
-      to: { transform: [{ translateY: 0 }, { scale: 1 }] },
-    },
-    animationDuration: durationMs,
-    animationTimingFunction: 'ease-out',
-  };
-  return <Animated.View {...props} style={[style, isEnabled && !isMotionReduced && animation]} />;
+  const remainingRatio = useSharedValue(1);
+  useLayoutEffect(() => {
+    remainingRatio.set(1);
+    remainingRatio.set(withTiming(0, { duration: durationMs, easing: Easing.out(Easing.cubic) }));
+  }, [remainingRatio, durationMs, replayKey]);
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: fromOffsetY * remainingRatio.get() },
+      { scale: 1 + (fromScale - 1) * remainingRatio.get() },
+    ],
+  }));
+  return <Animated.View {...props} style={[style, animatedStyle]} />;
 }

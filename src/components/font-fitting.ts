@@ -1,10 +1,11 @@
+import { memoize } from 'es-toolkit/function';
 import { clamp, sumBy } from 'es-toolkit/math';
 import { useWindowDimensions } from 'react-native';
 
 import { MAX_CONTENT_WIDTH } from '@/theme/theme';
 
 /** Approximate advance widths in em, rounded up from Inter SemiBold and Fraunces. */
-function estimateCharacterWidth(character: string): number {
+const estimateCharacterWidth = memoize((character: string): number => {
   if (/[ iIjl.,'’·]/.test(character)) {
     return 0.28;
   }
@@ -15,7 +16,7 @@ function estimateCharacterWidth(character: string): number {
     return 0.93;
   }
   return /\p{Ll}/u.test(character) ? 0.6 : 0.68;
-}
+});
 
 export function estimateTextWidth(text: string, fontSize: number): number {
   return sumBy([...text], estimateCharacterWidth) * fontSize;

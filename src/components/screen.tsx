@@ -28,6 +28,7 @@ export function Screen({ variant = 'plain', children }: ScreenProps): ReactEleme
   useFocusEffect(useCallback(() => StatusBar.setStyle(statusBarStyle), [statusBarStyle]));
   return (
     <Box
+      role={variant === 'modal' ? 'dialog' : undefined}
       flex={1}
       backgroundColor="background"
       style={{

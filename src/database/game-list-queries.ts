@@ -50,24 +50,19 @@ const getPageQuery = defineQuery((database) => {
 
 const getSeatsQuery = defineQuery((database) =>
   database
-    .select()
-    .from(gamePlayers)
-    .where(isInJsonArray(gamePlayers.gameId, 'gameIds'))
-    .orderBy(gamePlayers.seatIndex)
-    .prepare(),
-);
-
-const getTotalsQuery = defineQuery((database) =>
-  database
     .select({
-      gameId: rounds.gameId,
-      playerId: roundDeltas.playerId,
-      total: sql<number>`sum(${roundDeltas.delta})`,
+      gameId: gamePlayers.gameId,
+      seat: {
+        playerId: gamePlayers.playerId,
+        state: gamePlayers.state,
+        total: sql<number>`total(${roundDeltas.delta})`,
+      },
     })
-    .from(rounds)
-    .innerJoin(roundDeltas, eq(roundDeltas.roundRowId, rounds.rowId))
-    .where(isInJsonArray(rounds.gameId, 'gameIds'))
-    .groupBy(rounds.gameId, roundDeltas.playerId)
+    .from(gamePlayers)
+    .leftJoin(roundDeltas, eq(roundDeltas.seatRowId, gamePlayers.rowId))
+    .where(isInJsonArray(gamePlayers.gameId, 'gameIds'))
+    .groupBy(gamePlayers.gameId, gamePlayers.playerId)
+    .orderBy(gamePlayers.seatIndex)
     .prepare(),
 );
 
@@ -79,13 +74,8 @@ export function selectGameList(database: Database, filter: GameListFilter): Game
   });
   const gameIds = JSON.stringify(gameRows.map(({ id }) => id));
   const seatsByGameId = groupBy(getSeatsQuery(database).all({ gameIds }), (row) => row.gameId);
-  const totalsByGameId = groupBy(getTotalsQuery(database).all({ gameIds }), (row) => row.gameId);
   return gameRows.map((game) => ({
     ...game,
-    seats: (seatsByGameId[game.id] ?? []).map(({ playerId, state }) => ({
-      playerId,
-      state,
-      total: totalsByGameId[game.id]?.find((row) => row.playerId === playerId)?.total ?? 0,
-    })),
+    seats: (seatsByGameId[game.id] ?? []).map(({ seat }) => seat),
   }));
 }

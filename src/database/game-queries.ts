@@ -1,11 +1,17 @@
-import { eq, sql } from 'drizzle-orm';
-import { omit } from 'es-toolkit/object';
+import { and, eq, not, sql } from 'drizzle-orm';
+import { omit, pick } from 'es-toolkit/object';
 
 import type { Game, GameId } from '@/domain/game';
+import { getSeatedPlayerIds } from '@/domain/seating';
 import { getSearchKey } from '@/domain/text';
 
 import type { Database } from './database';
-import { defineQuery, getColumnPlaceholders, getExcludedColumns } from './prepared-query';
+import {
+  defineQuery,
+  getColumnPlaceholders,
+  getExcludedColumns,
+  isInJsonArray,
+} from './prepared-query';
 import { selectRounds, writeChangedRounds } from './round-queries';
 import { gamePlayers, games, ruleSetRevisions } from './schema';
 
@@ -36,12 +42,27 @@ const getSeatsQuery = defineQuery((database) =>
     .prepare(),
 );
 
-const getInsertSeatQuery = defineQuery((database) =>
-  database.insert(gamePlayers).values(getColumnPlaceholders(gamePlayers)).prepare(),
+const getUpsertSeatQuery = defineQuery((database) =>
+  database
+    .insert(gamePlayers)
+    .values(omit(getColumnPlaceholders(gamePlayers), ['rowId']))
+    .onConflictDoUpdate({
+      target: [gamePlayers.gameId, gamePlayers.playerId],
+      set: pick(getExcludedColumns(gamePlayers), ['seatIndex', 'state']),
+    })
+    .prepare(),
 );
 
-const getDeleteSeatsQuery = defineQuery((database) =>
-  database.delete(gamePlayers).where(eq(gamePlayers.gameId, gameIdPlaceholder)).prepare(),
+const getDeleteOtherSeatsQuery = defineQuery((database) =>
+  database
+    .delete(gamePlayers)
+    .where(
+      and(
+        eq(gamePlayers.gameId, gameIdPlaceholder),
+        not(isInJsonArray(gamePlayers.playerId, 'playerIds')),
+      ),
+    )
+    .prepare(),
 );
 
 const getRevisionsQuery = defineQuery((database) =>
@@ -90,10 +111,10 @@ export function writeGame(database: Database, storedGame: Game | null, game: Gam
     endConditionKind: game.endCondition?.kind ?? null,
     endConditionValue: game.endCondition?.value ?? null,
   });
-  if (game.seats !== storedGame?.seats) {
-    getDeleteSeatsQuery(database).run({ gameId });
+  const haveSeatsChanged = game.seats !== storedGame?.seats;
+  if (haveSeatsChanged) {
     game.seats.forEach((seat, seatIndex) =>
-      getInsertSeatQuery(database).run({ ...seat, gameId, seatIndex }),
+      getUpsertSeatQuery(database).run({ ...seat, gameId, seatIndex }),
     );
   }
   if (game.ruleSetRevisions !== storedGame?.ruleSetRevisions) {
@@ -103,6 +124,13 @@ export function writeGame(database: Database, storedGame: Game | null, game: Gam
     );
   }
   writeChangedRounds(database, storedGame?.rounds ?? [], game);
+  if (haveSeatsChanged) {
+    // Runs last, because the deltas that were just replaced referred to these seats.
+    getDeleteOtherSeatsQuery(database).run({
+      gameId,
+      playerIds: JSON.stringify(getSeatedPlayerIds(game.seats)),
+    });
+  }
 }
 
 /** Cascades to the game's seats, rule set revisions, rounds and draft. */

@@ -65,5 +65,7 @@ export async function initializeDatabase(
   connection.execSync(
     'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON',
   );
+  // Statistics sort and scan every round: give them a 32 MB page cache and no temporary files.
+  connection.execSync('PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY');
   return createSuccess(database);
 }

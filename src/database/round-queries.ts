@@ -1,5 +1,4 @@
-import { and, eq, gte, lt, sql } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit/array';
+import { and, eq, getTableColumns, gte, lt, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit/object';
 
 import { type Game, type GameId, getRoundRules } from '@/domain/game';
@@ -7,29 +6,31 @@ import type { Round } from '@/domain/round';
 
 import type { Database } from './database';
 import { defineQuery, getColumnPlaceholders } from './prepared-query';
-import { convertRoundToRow, convertRowToRound } from './round-row';
-import { roundDeltas, rounds } from './schema';
+import { convertRoundToRow, convertRowToRound, type DeltaEntry } from './round-row';
+import { gamePlayers, roundDeltas, rounds } from './schema';
 
 const gameFilter = eq(rounds.gameId, sql.placeholder('gameId'));
 const startIndexFilter = gte(rounds.roundIndex, sql.placeholder('startIndex'));
 
-const getRoundsQuery = defineQuery((database) =>
-  database.select().from(rounds).where(gameFilter).orderBy(rounds.roundIndex).prepare(),
-);
-
-const getDeltasQuery = defineQuery((database) =>
-  database
+const getRoundsQuery = defineQuery((database) => {
+  // Returning the deltas as one JSON column divides the rows passed to JavaScript by six.
+  const deltaEntries = database
     .select({
-      roundRowId: roundDeltas.roundRowId,
-      playerId: roundDeltas.playerId,
-      delta: roundDeltas.delta,
+      json: sql`json_group_array(json_array(${gamePlayers.playerId}, ${roundDeltas.delta}) ORDER BY ${roundDeltas.dealtIndex})`,
+    })
+    .from(roundDeltas)
+    .innerJoin(gamePlayers, eq(gamePlayers.rowId, roundDeltas.seatRowId))
+    .where(eq(roundDeltas.roundRowId, rounds.rowId));
+  return database
+    .select({
+      ...omit(getTableColumns(rounds), ['rowId', 'gameId', 'roundIndex']),
+      deltaEntriesJson: sql<string>`${deltaEntries}`,
     })
     .from(rounds)
-    .innerJoin(roundDeltas, eq(roundDeltas.roundRowId, rounds.rowId))
     .where(gameFilter)
-    .orderBy(rounds.roundIndex, rounds.rowId, roundDeltas.dealtIndex)
-    .prepare(),
-);
+    .orderBy(rounds.roundIndex)
+    .prepare();
+});
 
 const getInsertRoundQuery = defineQuery((database) =>
   database
@@ -38,9 +39,21 @@ const getInsertRoundQuery = defineQuery((database) =>
     .prepare(),
 );
 
-const getInsertDeltaQuery = defineQuery((database) =>
-  database.insert(roundDeltas).values(getColumnPlaceholders(roundDeltas)).prepare(),
-);
+const getInsertDeltaQuery = defineQuery((database) => {
+  const seatRowId = database
+    .select({ rowId: gamePlayers.rowId })
+    .from(gamePlayers)
+    .where(
+      and(
+        eq(gamePlayers.gameId, sql.placeholder('gameId')),
+        eq(gamePlayers.playerId, sql.placeholder('playerId')),
+      ),
+    );
+  return database
+    .insert(roundDeltas)
+    .values({ ...getColumnPlaceholders(roundDeltas), seatRowId: sql`${seatRowId}` })
+    .prepare();
+});
 
 const getDeleteRangeQuery = defineQuery((database) =>
   database
@@ -58,13 +71,9 @@ const getShiftIndexesQuery = defineQuery((database) =>
 );
 
 export function selectRounds(database: Database, gameId: GameId): Round[] {
-  const deltaRowsByRoundRowId = groupBy(
-    getDeltasQuery(database).all({ gameId }),
-    (row) => row.roundRowId,
-  );
   return getRoundsQuery(database)
     .all({ gameId })
-    .map((row) => convertRowToRound(row, deltaRowsByRoundRowId[row.rowId] ?? []));
+    .map((row) => convertRowToRound(row, JSON.parse(row.deltaEntriesJson) as DeltaEntry[]));
 }
 
 function insertRoundRows(database: Database, game: Game, round: Round, roundIndex: number): void {
@@ -77,6 +86,7 @@ function insertRoundRows(database: Database, game: Game, round: Round, roundInde
   round.dealtPlayerIds.forEach((playerId, dealtIndex) => {
     getInsertDeltaQuery(database).run({
       roundRowId: lastInsertRowId,
+      gameId: game.id,
       dealtIndex,
       playerId,
       delta: round.deltas[playerId],

@@ -1,11 +1,12 @@
+import type { PlayerId } from '@/domain/player';
 import type { Round } from '@/domain/round';
 import type { RuleSet } from '@/domain/rule-set';
 import { findContractOutcome } from '@/domain/scoring';
 
-import type { roundDeltas, rounds } from './schema';
+import type { rounds } from './schema';
 
 type RoundRow = Omit<typeof rounds.$inferSelect, 'rowId' | 'gameId' | 'roundIndex'>;
-type DeltaRow = Pick<typeof roundDeltas.$inferSelect, 'playerId' | 'delta'>;
+export type DeltaEntry = [playerId: PlayerId, delta: number];
 
 const KIND_SPECIFIC_DEFAULTS = {
   takerId: null,
@@ -42,22 +43,22 @@ export function convertRoundToRow(round: Round, rules: RuleSet): RoundRow {
   };
 }
 
-/** `deltaRows` are ordered by `dealtIndex`. */
-export function convertRowToRound(row: RoundRow, deltaRows: DeltaRow[]): Round {
+/** `deltaEntries` are ordered by `dealtIndex`. */
+export function convertRowToRound(row: RoundRow, deltaEntries: DeltaEntry[]): Round {
   const sharedFields = {
     id: row.id,
     createdAt: row.createdAt,
     ruleSetRevisionId: row.ruleSetRevisionId,
     pousseMultiplier: row.pousseMultiplier,
     deadPlayerIds: row.deadPlayerIds,
-    dealtPlayerIds: deltaRows.map(({ playerId }) => playerId),
-    deltas: Object.fromEntries(deltaRows.map(({ playerId, delta }) => [playerId, delta])),
+    dealtPlayerIds: deltaEntries.map(([playerId]) => playerId),
+    deltas: Object.fromEntries(deltaEntries),
   };
   if (row.kind === 'imported') {
     const { kind, dealerPlayerId, takerId, contract, partnerId, oudlers, takerPoints } = row;
     return {
-      ...sharedFields,
       kind,
+      ...sharedFields,
       dealerPlayerId,
       takerId,
       contract,
@@ -69,19 +70,19 @@ export function convertRowToRound(row: RoundRow, deltaRows: DeltaRow[]): Round {
   const dealerPlayerId = requireColumn(row, 'dealerPlayerId');
   switch (row.kind) {
     case 'passed':
-      return { ...sharedFields, kind: 'passed', dealerPlayerId };
+      return { kind: 'passed', ...sharedFields, dealerPlayerId };
     case 'penalty':
       return {
-        ...sharedFields,
         kind: 'penalty',
+        ...sharedFields,
         dealerPlayerId,
         penalizedPlayerId: requireColumn(row, 'penalizedPlayerId'),
         penaltyAmount: requireColumn(row, 'penaltyAmount'),
       };
     case 'contract':
       return {
-        ...sharedFields,
         kind: 'contract',
+        ...sharedFields,
         dealerPlayerId,
         takerId: requireColumn(row, 'takerId'),
         contract: requireColumn(row, 'contract'),

@@ -1,4 +1,12 @@
-import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import {
+  index,
+  integer,
+  primaryKey,
+  real,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/sqlite-core';
 
 import type { EndCondition, GameStatus } from '@/domain/game';
 import type { PlayerId } from '@/domain/player';
@@ -42,6 +50,8 @@ export const games = sqliteTable(
 export const gamePlayers = sqliteTable(
   'game_players',
   {
+    /** Delta rows refer to a seat by this integer, so totals are one scan of a small index. */
+    rowId: integer('row_id').primaryKey(),
     gameId: text('game_id')
       .notNull()
       .references(() => games.id, { onDelete: 'cascade' }),
@@ -52,7 +62,7 @@ export const gamePlayers = sqliteTable(
     state: text('state').$type<SeatState>().notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.gameId, table.playerId] }),
+    uniqueIndex('game_players_game_id').on(table.gameId, table.playerId),
     index('game_players_player_id').on(table.playerId, table.gameId),
   ],
 );
@@ -104,7 +114,8 @@ export const rounds = sqliteTable(
   },
   (table) => [
     // Not unique: SQLite checks uniqueness per row, which would reject the UPDATE that shifts indexes.
-    index('rounds_game_id').on(table.gameId, table.roundIndex),
+    // The last two columns let statistics count rounds from the index alone.
+    index('rounds_game_id').on(table.gameId, table.roundIndex, table.createdAt, table.kind),
   ],
 );
 
@@ -117,14 +128,15 @@ export const roundDeltas = sqliteTable(
       .references(() => rounds.rowId, { onDelete: 'cascade' }),
     /** Index into the round's `dealtPlayerIds`. */
     dealtIndex: integer('dealt_index').notNull(),
-    playerId: text('player_id')
+    seatRowId: integer('seat_row_id')
       .notNull()
-      .references(() => players.id),
+      .references(() => gamePlayers.rowId),
     delta: integer('delta').notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.roundRowId, table.dealtIndex] }),
-    index('round_deltas_player_id').on(table.playerId, table.roundRowId, table.delta),
+    index('round_deltas_seat_row_id').on(table.seatRowId, table.roundRowId, table.delta),
+    index('round_deltas_delta').on(table.delta),
   ],
 );
 

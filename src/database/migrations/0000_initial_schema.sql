@@ -1,13 +1,14 @@
 CREATE TABLE `game_players` (
+	`row_id` integer PRIMARY KEY NOT NULL,
 	`game_id` text NOT NULL,
 	`player_id` text NOT NULL,
 	`seat_index` integer NOT NULL,
 	`state` text NOT NULL,
-	PRIMARY KEY(`game_id`, `player_id`),
 	FOREIGN KEY (`game_id`) REFERENCES `games`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`player_id`) REFERENCES `players`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE UNIQUE INDEX `game_players_game_id` ON `game_players` (`game_id`,`player_id`);--> statement-breakpoint
 CREATE INDEX `game_players_player_id` ON `game_players` (`player_id`,`game_id`);--> statement-breakpoint
 CREATE TABLE `games` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -43,14 +44,15 @@ CREATE TABLE `preferences` (
 CREATE TABLE `round_deltas` (
 	`round_row_id` integer NOT NULL,
 	`dealt_index` integer NOT NULL,
-	`player_id` text NOT NULL,
+	`seat_row_id` integer NOT NULL,
 	`delta` integer NOT NULL,
 	PRIMARY KEY(`round_row_id`, `dealt_index`),
 	FOREIGN KEY (`round_row_id`) REFERENCES `rounds`(`row_id`) ON UPDATE no action ON DELETE cascade,
-	FOREIGN KEY (`player_id`) REFERENCES `players`(`id`) ON UPDATE no action ON DELETE no action
+	FOREIGN KEY (`seat_row_id`) REFERENCES `game_players`(`row_id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `round_deltas_player_id` ON `round_deltas` (`player_id`,`round_row_id`,`delta`);--> statement-breakpoint
+CREATE INDEX `round_deltas_seat_row_id` ON `round_deltas` (`seat_row_id`,`round_row_id`,`delta`);--> statement-breakpoint
+CREATE INDEX `round_deltas_delta` ON `round_deltas` (`delta`);--> statement-breakpoint
 CREATE TABLE `round_drafts` (
 	`game_id` text PRIMARY KEY NOT NULL,
 	`draft` text NOT NULL,
@@ -85,7 +87,7 @@ CREATE TABLE `rounds` (
 	FOREIGN KEY (`game_id`) REFERENCES `games`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `rounds_game_id` ON `rounds` (`game_id`,`round_index`);--> statement-breakpoint
+CREATE INDEX `rounds_game_id` ON `rounds` (`game_id`,`round_index`,`created_at`,`kind`);--> statement-breakpoint
 CREATE TABLE `rule_set_revisions` (
 	`game_id` text NOT NULL,
 	`revision_id` integer NOT NULL,

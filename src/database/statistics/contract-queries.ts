@@ -1,6 +1,9 @@
+import { compact, maxBy } from 'es-toolkit/array';
+
+import type { PlayerId } from '@/domain/player';
 import type { ContractGroup, StreakRecord } from '@/domain/statistics';
 
-import { defineStatisticsQuery, MATCHES_FILTER } from './statistics-query';
+import { defineStatisticsQuery, MATCHES_FILTER, type StatisticsQuery } from './statistics-query';
 
 /** Contracts taken by `$playerId`, or by anyone when it is NULL. */
 const IS_MATCHING_CONTRACT = `taker_id = coalesce($playerId, taker_id) AND ${MATCHES_FILTER}`;
@@ -16,21 +19,20 @@ export const selectContractGroups = defineStatisticsQuery<ContractGroup>(`
   GROUP BY contract, oudlers
 `);
 
-/** At most one row. The won contracts of one run follow the same number of lost contracts. */
-export const selectLongestStreak = defineStatisticsQuery<StreakRecord>(`
-  WITH outcomes AS (
-    SELECT
-      taker_id,
-      point_margin >= 0 AS is_won,
-      sum(point_margin < 0) OVER (
-        PARTITION BY taker_id ORDER BY created_at, game_id, round_index
-        ROWS UNBOUNDED PRECEDING
-      ) AS lost_count
-    FROM rounds
-    WHERE point_margin IS NOT NULL AND ${IS_MATCHING_CONTRACT}
-  )
-  SELECT taker_id AS playerId, count(*) AS length
-  FROM outcomes WHERE is_won
-  GROUP BY taker_id, lost_count
-  ORDER BY length DESC LIMIT 1
+/** One character per contract, in order: "W" for won and "L" for lost. */
+const selectOutcomeSequences = defineStatisticsQuery<{ playerId: PlayerId; outcomes: string }>(`
+  SELECT
+    taker_id AS playerId,
+    group_concat(iif(point_margin >= 0, 'W', 'L'), '' ORDER BY created_at, round_index) AS outcomes
+  FROM rounds WHERE point_margin IS NOT NULL AND ${IS_MATCHING_CONTRACT}
+  GROUP BY taker_id
 `);
+
+/** At most one row. */
+export const selectLongestStreak: StatisticsQuery<StreakRecord> = (database, filter, takerId) => {
+  const streaks = selectOutcomeSequences(database, filter, takerId).flatMap(
+    ({ playerId, outcomes }) =>
+      compact(outcomes.split('L')).map(({ length }) => ({ playerId, length })),
+  );
+  return compact([maxBy(streaks, ({ length }) => length)]);
+};

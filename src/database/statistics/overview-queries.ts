@@ -16,20 +16,23 @@ export const selectActivityCounts = defineStatisticsQuery<ActivityCounts>(`
 /**
  * One row per player. Round figures use the rounds in range; final scores use every round of the
  * finished games whose last round is in range. With a single max() aggregate, SQLite takes the
- * bare columns of the best game from the row that holds the maximum.
+ * bare columns of the best game from the row that holds the maximum. CROSS JOIN fixes the join
+ * order, so that rows arrive already grouped by seat and need no sort.
  */
 export const selectPlayerOverviews = defineStatisticsQuery<PlayerOverview>(`
   WITH player_games AS (
     SELECT
-      rounds.game_id,
-      player_id,
+      seats.game_id,
+      seats.player_id,
       sum(delta) AS final_score,
       sum(delta) FILTER (WHERE ${IS_ROUND_IN_RANGE}) AS range_total,
       count(*) FILTER (WHERE ${IS_ROUND_IN_RANGE} AND kind <> 'penalty') AS round_count,
       max(rounds.created_at) AS last_round_time
-    FROM rounds JOIN round_deltas ON round_row_id = rounds.row_id
+    FROM game_players AS seats
+    CROSS JOIN round_deltas ON seat_row_id = seats.row_id
+    CROSS JOIN rounds ON rounds.row_id = round_row_id
     WHERE ${HAS_PRESENT_PLAYERS}
-    GROUP BY rounds.game_id, player_id
+    GROUP BY seats.row_id
   ),
   results AS (
     SELECT

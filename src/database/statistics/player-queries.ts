@@ -16,7 +16,9 @@ const PLAYER_ROUNDS = `player_rounds AS (
       WHEN taker_id IS NOT NULL THEN 'defender'
     END AS role,
     taker_id IS $playerId OR partner_id IS $playerId AS is_attacker
-  FROM round_deltas JOIN rounds ON rounds.row_id = round_row_id
+  FROM game_players AS seats
+  JOIN round_deltas ON seat_row_id = seats.row_id
+  JOIN rounds ON rounds.row_id = round_row_id
   WHERE player_id = $playerId AND ${MATCHES_FILTER}
 )`;
 
@@ -55,7 +57,9 @@ export const selectRelationFigures = defineStatisticsQuery<RelationFigures>(`
     SELECT
       player_id, own_delta, point_margin, is_attacker,
       player_id IS taker_id OR player_id IS partner_id AS is_other_attacker
-    FROM player_rounds JOIN round_deltas ON round_row_id = player_rounds.row_id
+    FROM player_rounds
+    CROSS JOIN round_deltas ON round_row_id = player_rounds.row_id
+    CROSS JOIN game_players AS other_seats ON other_seats.row_id = seat_row_id
     WHERE player_id <> $playerId
   )
   SELECT

@@ -2,16 +2,23 @@ import type { GameLengthRecord, RoundRecord } from '@/domain/statistics';
 
 import { defineStatisticsQuery, MATCHES_FILTER, type StatisticsQuery } from './statistics-query';
 
-/** At most one row. The earliest round wins a tie. */
+/** At most one row. The earliest round wins a tie. The subquery can use the index on delta. */
 function defineRoundRecordQuery(
   playerCondition: string,
   deltaOrder: 'ASC' | 'DESC',
 ): StatisticsQuery<RoundRecord> {
   return defineStatisticsQuery(`
+    WITH candidates AS NOT MATERIALIZED (
+      SELECT rounds.*, player_id, delta, dealt_index
+      FROM round_deltas
+      JOIN game_players AS seats ON seats.row_id = seat_row_id
+      JOIN rounds ON rounds.row_id = round_row_id
+      WHERE ${playerCondition} AND contract IS NOT NULL AND ${MATCHES_FILTER}
+    )
     SELECT player_id AS playerId, game_id AS gameId, id AS roundId, contract, delta, created_at AS createdAt
-    FROM rounds JOIN round_deltas ON round_row_id = rounds.row_id
-    WHERE ${playerCondition} AND contract IS NOT NULL AND ${MATCHES_FILTER}
-    ORDER BY delta ${deltaOrder}, created_at, round_index, dealt_index LIMIT 1
+    FROM candidates
+    WHERE delta = (SELECT delta FROM candidates ORDER BY delta ${deltaOrder} LIMIT 1)
+    ORDER BY created_at, round_index, dealt_index LIMIT 1
   `);
 }
 

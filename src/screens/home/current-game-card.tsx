@@ -24,16 +24,24 @@ export function CurrentGameCard({ game, onOpenMenu }: GameItemProps): ReactEleme
   const { pushRoute } = useScreenNavigation();
   const name = formatGameName(game);
   const time = formatDate(game.createdAt, 'time');
+  const status = `${t('common.gameStatus.inProgress')} · ${t('common.roundCount', { count: game.roundCount })}`;
   const rowCount = Math.ceil(game.players.length / MAX_COLUMN_COUNT);
   const columnCount = Math.ceil(game.players.length / rowCount);
   return (
-    <Box padding="l" gap="m" borderRadius="header" backgroundColor="header" overflow="hidden">
+    <Box
+      role="group"
+      aria-label={status}
+      padding="l"
+      gap="m"
+      borderRadius="header"
+      backgroundColor="header"
+      overflow="hidden"
+    >
       <FeltBackground />
       <Box flexDirection="row" gap="xs">
         <Box flex={1} gap="xxs" paddingLeft="xxs">
           <Text variant="sectionLabel" color="highlight">
-            {t('common.gameStatus.inProgress')} ·{' '}
-            {t('common.roundCount', { count: game.roundCount })}
+            {status}
           </Text>
           <Text
             role="heading"

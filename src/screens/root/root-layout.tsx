@@ -1,5 +1,13 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider, useIsFocused } from 'expo-router';
+import {
+  DarkTheme,
+  DefaultTheme,
+  type NativeStackNavigationOptions,
+  Stack,
+  ThemeProvider,
+  useIsFocused,
+} from 'expo-router';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { SheetHost } from '@/components/sheet-host';
 import { Toast } from '@/components/toast';
@@ -9,6 +17,12 @@ import { useAppLifecycle } from './use-app-lifecycle';
 
 /** These open other screens, so they stay in the stack: iOS would stack modal upon modal. */
 const BOTTOM_SLIDE_ROUTES = ['new-game/index', 'game/[gameId]/players', 'premium', 'import'];
+
+// Under a `modal`, Android detaches the scoreboard and has to lay it out again after Save.
+const ROUND_ENTRY_OPTIONS: NativeStackNavigationOptions =
+  Platform.OS === 'ios'
+    ? { presentation: 'modal' }
+    : { presentation: 'transparentModal', animation: 'fade' };
 
 function FocusedToast(): ReactElement | null {
   return useIsFocused() ? <Toast /> : null;
@@ -37,7 +51,7 @@ export function RootLayout(): ReactElement {
     <ThemeProvider value={{ ...baseTheme, colors: navigationColors }}>
       <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
         <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="game/[gameId]/round" options={{ presentation: 'modal' }} />
+        <Stack.Screen name="game/[gameId]/round" options={ROUND_ENTRY_OPTIONS} />
         {BOTTOM_SLIDE_ROUTES.map((name) => (
           <Stack.Screen
             key={name}

@@ -46,6 +46,9 @@ export function PointsStep({
   const setPoints = (input: PointsInput): void =>
     onUpdateDraft((draft) => setDraftPoints(draft, input));
   const fieldProps = { takerPoints, isInvalid: !resolution.ok, onChange: setPoints };
+  const keypad = (
+    <Keypad onKeyPress={(key) => onUpdateDraft((draft) => applyKeyToDraft(draft, key))} />
+  );
   return (
     <>
       <Box marginTop="xxs" gap="optionGap">
@@ -76,11 +79,7 @@ export function PointsStep({
           )}
         </Box>
       </Box>
-      {points.mode === 'cards' ? (
-        <CardCounter input={points} onChange={setPoints} />
-      ) : (
-        <Keypad onKeyPress={(key) => onUpdateDraft((draft) => applyKeyToDraft(draft, key))} />
-      )}
+      {points.mode === 'cards' ? <CardCounter input={points} onChange={setPoints} /> : keypad}
     </>
   );
 }

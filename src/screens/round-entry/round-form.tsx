@@ -51,6 +51,7 @@ export function RoundForm({
   const preview = previewDraft(draft, context, pousseMultiplier);
   const needsOnlyPoints =
     !preview.ok && preview.error.kind === MISSING_POINTS_KINDS[draft.points.mode];
+  const openBonuses = (): void => setView('bonuses');
   const updateDraft: UpdateDraft = (getNextDraft) =>
     onUpdateRawDraft((current) => getNextDraft(reconcileDraft(current, context)));
 
@@ -88,7 +89,7 @@ export function RoundForm({
                 context={context}
                 getPlayer={entry.getPlayer}
                 onUpdateDraft={updateDraft}
-                onOpenBonuses={() => setView('bonuses')}
+                onOpenBonuses={openBonuses}
               />
             )}
           </ScrollContent>

@@ -20,7 +20,7 @@ export function RollingTotal({ total, fontSize, color }: RollingTotalProps): Rea
     setLastChange({ total, direction: Math.sign(total - lastChange.total) });
   }
   return (
-    <Entrance key={total} fromOffsetY={lastChange.direction * ROLL_DISTANCE} durationMs={450}>
+    <Entrance replayKey={total} fromOffsetY={lastChange.direction * ROLL_DISTANCE} durationMs={450}>
       <Text variant="score" fontSize={fontSize} color={color} allowFontScaling={false}>
         {formatScore(total)}
       </Text>

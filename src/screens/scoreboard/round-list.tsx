@@ -26,6 +26,7 @@ export function RoundList({ game, table }: { game: Game; table: Table }): ReactE
   const { scoreboardMode } = useAtomValue(settingsAtom);
   const { roundId: linkedRoundId } = useLocalSearchParams<{ roundId?: RoundId }>();
   const listRef = useRef<FlatList<ScoreboardRow>>(null);
+  const currentOffsetRef = useRef(0);
   const [isMeasured, setIsMeasured] = useState(false);
   const [initialRounds] = useState(game.rounds);
 
@@ -39,7 +40,7 @@ export function RoundList({ game, table }: { game: Game; table: Table }): ReactE
   const scrollOffset = Math.max(0, highlightedIndex - CONTEXT_ROW_COUNT) * rowHeight;
 
   useEffect(() => {
-    if (isMeasured) {
+    if (isMeasured && scrollOffset !== currentOffsetRef.current) {
       listRef.current?.scrollToOffset({ offset: scrollOffset, animated: false });
     }
   }, [isMeasured, scrollOffset, highlightedRoundId]);
@@ -70,8 +71,11 @@ export function RoundList({ game, table }: { game: Game; table: Table }): ReactE
       data={rows}
       renderItem={renderRow}
       getItemLayout={(_rows, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
-      initialNumToRender={13}
-      windowSize={5}
+      initialNumToRender={12}
+      windowSize={3}
+      onScroll={({ nativeEvent }) => {
+        currentOffsetRef.current = nativeEvent.contentOffset.y;
+      }}
       onLayout={() => setIsMeasured(true)}
       contentContainerStyle={styles.content}
     />

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -59,6 +59,7 @@ export const RoundRow = memo(function RoundRow({
 }: RoundRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const [slidesIn] = useState(isNew);
   const { columnSeats, getPlayer, layout } = table;
   const fontSize = getCellFontSize(scores, layout);
   const sentence = compact([
@@ -70,30 +71,35 @@ export const RoundRow = memo(function RoundRow({
     ),
     describeDeadPlayers(t, round.deadPlayerIds, getPlayer),
   ]).join(', ');
-  return (
-    <Entrance isEnabled={isNew} fromOffsetY={layout.rowHeight / 4} durationMs={450}>
-      <Touchable
-        aria-label={sentence}
-        onPress={() => onPress(round.id)}
-        style={[
-          styles.row,
-          { height: layout.rowHeight, borderColor: colors.border },
-          isHighlighted && { backgroundColor: colors.surface },
-        ]}
-      >
-        <RoundLabel round={round} roundNumber={roundNumber} rules={rules} layout={layout} />
-        {columnSeats.map(({ playerId }) => (
-          <ScoreCell
-            key={playerId}
-            cellRole={getCellRole(round, playerId)}
-            score={scores[playerId] ?? 0}
+  const row = (
+    <Touchable
+      aria-label={sentence}
+      onPress={() => onPress(round.id)}
+      style={[
+        styles.row,
+        { height: layout.rowHeight, borderColor: colors.border },
+        isHighlighted && { backgroundColor: colors.surface },
+      ]}
+    >
+      <RoundLabel round={round} roundNumber={roundNumber} rules={rules} layout={layout} />
+      {columnSeats.map(({ playerId }) => (
+        <ScoreCell
+          key={playerId}
+          cellRole={getCellRole(round, playerId)}
+          score={scores[playerId] ?? 0}
 
-            width={layout.columnWidth}
-            fontSize={fontSize}
-          />
-        ))}
-      </Touchable>
+          width={layout.columnWidth}
+          fontSize={fontSize}
+        />
+      ))}
+    </Touchable>
+  );
+  return slidesIn ? (
+    <Entrance fromOffsetY={layout.rowHeight / 4} durationMs={450}>
+      {row}
     </Entrance>
+  ) : (
+    row
   );
 }, isEqual);
 

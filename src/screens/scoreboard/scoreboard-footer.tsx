@@ -12,7 +12,7 @@ import { Box } from '@/components/primitives';
 import { Footer } from '@/components/screen';
 import { useToast } from '@/components/toast';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
-import type { Game } from '@/domain/game';
+import type { Game, GameId } from '@/domain/game';
 import { getEndConditionProgress } from '@/domain/game-details';
 import type { GetPlayer } from '@/domain/player-initials';
 import { getHasDraftAtom } from '@/state/drafts';
@@ -22,6 +22,57 @@ import { EndConditionStatus } from './end-condition-status';
 import { FinishGameSheet } from './finish-game-sheet';
 import { NextRoundStatus } from './next-round-status';
 
+function FinishedGameButtons({ game }: { game: Game }): ReactElement {
+  const { t } = useTranslation();
+  const { handleResult } = useToast();
+  const { pushRoute } = useScreenNavigation();
+  const updateGame = useSetAtom(updateGameAtom);
+  return (
+    <Box flexDirection="row" gap="s">
+      <Button
+        label={t('scoreboard.resumeGame')}
+        icon={Play}
+        variant="secondary"
+        onPress={() => handleResult(updateGame({ ...game, status: 'inProgress' }))}
+      />
+      <Button
+        label={t('home.results')}
+        icon={Trophy}
+        flexGrow={1}
+        onPress={() => pushRoute(`/game/${game.id}/summary`)}
+      />
+    </Box>
+  );
+}
+
+interface PlayButtonsProps {
+  gameId: GameId;
+  hasDraft: boolean;
+  isEndReached: boolean;
+  onFinish: () => void;
+}
+
+function PlayButtons({ gameId, hasDraft, isEndReached, onFinish }: PlayButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  const { pushRoute } = useScreenNavigation();
+  return (
+    <Box flexDirection="row" gap="s">
+      <Button
+        label={t('scoreboard.finish')}
+        icon={Flag}
+        variant={isEndReached ? 'highlight' : 'secondary'}
+        onPress={onFinish}
+      />
+      <Button
+        label={t(hasDraft ? 'scoreboard.continueRound' : 'scoreboard.newRound')}
+        icon={hasDraft ? Pencil : Plus}
+        flexGrow={1}
+        onPress={() => pushRoute(`/game/${gameId}/round`)}
+      />
+    </Box>
+  );
+}
+
 export function ScoreboardFooter({
   game,
   getPlayer,
@@ -29,48 +80,23 @@ export function ScoreboardFooter({
   game: Game;
   getPlayer: GetPlayer;
 }): ReactElement {
-  const { t } = useTranslation();
-  const { handleResult } = useToast();
-  const { pushRoute } = useScreenNavigation();
-  const updateGame = useSetAtom(updateGameAtom);
   const hasDraft = useAtomValue(getHasDraftAtom(game.id));
   const [isFinishing, setIsFinishing] = useState(false);
   const progress = game.status === 'inProgress' ? getEndConditionProgress(game) : null;
+  const openFinishSheet = (): void => setIsFinishing(true);
+  const playButtons = (
+    <PlayButtons
+      gameId={game.id}
+      hasDraft={hasDraft}
+      isEndReached={progress?.isReached ?? false}
+      onFinish={openFinishSheet}
+    />
+  );
   return (
     <Footer>
       {progress && <EndConditionStatus progress={progress} />}
       <NextRoundStatus game={game} getPlayer={getPlayer} />
-      {game.status === 'finished' ? (
-        <Box key="finished" flexDirection="row" gap="s">
-          <Button
-            label={t('scoreboard.resumeGame')}
-            icon={Play}
-            variant="secondary"
-            onPress={() => handleResult(updateGame({ ...game, status: 'inProgress' }))}
-          />
-          <Button
-            label={t('home.results')}
-            icon={Trophy}
-            flexGrow={1}
-            onPress={() => pushRoute(`/game/${game.id}/summary`)}
-          />
-        </Box>
-      ) : (
-        <Box flexDirection="row" gap="s">
-          <Button
-            label={t('scoreboard.finish')}
-            icon={Flag}
-            variant={progress?.isReached ? 'highlight' : 'secondary'}
-            onPress={() => setIsFinishing(true)}
-          />
-          <Button
-            label={t(hasDraft ? 'scoreboard.continueRound' : 'scoreboard.newRound')}
-            icon={hasDraft ? Pencil : Plus}
-            flexGrow={1}
-            onPress={() => pushRoute(`/game/${game.id}/round`)}
-          />
-        </Box>
-      )}
+      {game.status === 'finished' ? <FinishedGameButtons game={game} /> : playButtons}
       {isFinishing && (
         <FinishGameSheet game={game} hasDraft={hasDraft} onClose={() => setIsFinishing(false)} />
       )}

@@ -51,8 +51,8 @@ export function Podium({ ranking, getPlayer, isAnimated }: PodiumProps): ReactEl
             accessible
             role="group"
             aria-label={`${rankText}, ${player.name}, ${totalText}`}
-            isEnabled={isAnimated}
-            fromOffsetY={48}
+
+            fromOffsetY={isAnimated ? 48 : 0}
             durationMs={650 - 120 * rank}
             style={styles.column}
           >
