@@ -9,6 +9,8 @@ module.exports = {
   orientation: expo.orientation,
   userInterfaceStyle: expo.userInterfaceStyle,
   platforms: [...expo.platforms, 'web'],
+  ios: { bundleIdentifier: expo.ios.bundleIdentifier },
+  android: { package: expo.android.package },
   web: { output: 'single', favicon: require.resolve('../assets/icon.png') },
   experiments: { ...expo.experiments, typedRoutes: false },
 };

@@ -10,7 +10,7 @@ import {
   type StoreResult,
 } from '@/services/purchase-service';
 
-export interface FakePurchaseService extends PurchaseService {
+interface FakePurchaseService extends PurchaseService {
   /** Simulates a late purchase or a refund. */
   setOwned: (owned: boolean) => void;
 }

@@ -58,7 +58,9 @@ test('the best round in Stats opens its game with that row on screen', async ({ 
 
 test('dragging a seat changes the dealing order', async ({ app, page }) => {
   await app.openUrl(getGalleryUrl('players-3/players'));
-  const { x, y, width, height } = await app.getControl('button', 'Pause Camille').boundingBox();
+  const pauseButton = app.getControl('button', 'Pause Camille');
+  await pauseButton.hover();
+  const { x, y, width, height } = await pauseButton.boundingBox();
 
   await page.mouse.move(x + width * 1.5, y + height / 2);
   await page.mouse.down();

@@ -21,7 +21,7 @@ export async function launchApp(database: TestDatabase) {
 export type AppSession = Awaited<ReturnType<typeof launchApp>>;
 
 /** Simulates process death: closes the connection, then launches on the committed bytes. */
-export async function relaunchApp({ database }: AppSession): Promise<AppSession> {
+export async function relaunchSession({ database }: AppSession): Promise<AppSession> {
   const reopenedDatabase = await database.reopenDatabase();
   database.getSqlite().close();
   return launchApp(reopenedDatabase);

@@ -1,8 +1,5 @@
 import { createRandom, type Random } from '@dev/fixtures/random';
 import { addHours } from 'date-fns/addHours';
-import { zipObject } from 'es-toolkit/array';
-import { sum } from 'es-toolkit/math';
-import { mapValues } from 'es-toolkit/object';
 import * as fc from 'fast-check';
 
 import {
@@ -24,21 +21,18 @@ import {
 } from '@/domain/game-seats';
 import { type Player, PLAYER_COLORS } from '@/domain/player';
 import { createSuccess, type Result, unwrapResult } from '@/domain/result';
-import {
-  allowsSecondPoignee,
-  CHELEM_VALUES,
-  CONTRACTS,
-  hasPartnerStep,
-  type Lineup,
-  OUDLER_COUNTS,
-  PETIT_AU_BOUT_VALUES,
-  POIGNEE_VALUES,
-  type RoundInput,
-} from '@/domain/round';
-import { DEFAULT_RULE_SET, type RuleSet } from '@/domain/rule-set';
+import { type Lineup } from '@/domain/round';
+import { DEFAULT_RULE_SET } from '@/domain/rule-set';
 import { getActivePlayerIds, splitParticipants } from '@/domain/seating';
 
 import { GAME_START_TIME } from './builders';
+import {
+  generateContractRound,
+  generateImportedRound,
+  generatePassedRound,
+  generatePenaltyRound,
+  generateRules,
+} from './random-inputs';
 
 const NAMES = [
   '=1+1',
@@ -65,21 +59,6 @@ export const ARBITRARY_PLAYERS: Player[] = NAMES.map((name, index) => ({
   createdAt: GAME_START_TIME - index,
 }));
 
-function generateRules(random: Random): RuleSet {
-  return {
-    ...DEFAULT_RULE_SET,
-    base: random.pickItem([25, 0, -1000, 1000]),
-    multipliers: { ...DEFAULT_RULE_SET.multipliers, pousse: random.pickItem([1.5, 2.5]) },
-    thresholds: { ...DEFAULT_RULE_SET.thresholds, 2: random.pickItem([41, 46]) },
-    pousseEnabled: random.nextBoolean(70),
-    pousseFactor: random.nextInteger(2, 8),
-    miseryEnabled: random.nextBoolean(70),
-    maxDealtPlayerCount: random.pickItem([4, 5]),
-    marginRoundingStep: random.pickItem([1, 5, 10]),
-    scoringMethod: random.pickItem(['multiplier', 'fixedValue']),
-  };
-}
-
 /** The game's next lineup, or one with a corrected dealer and corrected dead players. */
 function generateLineup(random: Random, game: Game): Lineup {
   const lineup = getNextLineup(game);
@@ -89,61 +68,6 @@ function generateLineup(random: Random, game: Game): Lineup {
   const playerIds = getActivePlayerIds(game.seats);
   const deadPlayerIds = random.shuffleItems(playerIds).slice(0, lineup.deadPlayerIds.length);
   return splitParticipants(playerIds, random.pickItem(playerIds), deadPlayerIds);
-}
-
-function generateDeclaration(random: Random, lineup: Lineup) {
-  const [takerId, calledPlayerId] = random.shuffleItems(lineup.dealtPlayerIds);
-  return {
-    takerId,
-    partnerId: hasPartnerStep(lineup) ? random.pickItem([calledPlayerId, null]) : null,
-    contract: random.pickItem(CONTRACTS),
-    oudlers: random.pickItem(OUDLER_COUNTS),
-    takerPoints: random.nextInteger(0, 182) / 2,
-  };
-}
-
-function generateContractRound(random: Random, lineup: Lineup): RoundInput {
-  const poignees = {
-    poigneeAttack: random.pickItem(POIGNEE_VALUES),
-    poigneeDefense: random.pickItem(POIGNEE_VALUES),
-  };
-  return {
-    kind: 'contract',
-    ...lineup,
-    ...generateDeclaration(random, lineup),
-    ...poignees,
-    secondPoignee: allowsSecondPoignee(poignees) ? random.pickItem(POIGNEE_VALUES) : 'none',
-    petitAuBout: random.pickItem(PETIT_AU_BOUT_VALUES),
-    chelem: random.pickItem(CHELEM_VALUES),
-    miseres: Array.from({ length: random.nextInteger(0, 2) }, () =>
-      random.pickItem(lineup.dealtPlayerIds),
-    ),
-  };
-}
-
-function generatePassedRound(_random: Random, lineup: Lineup): RoundInput {
-  return { kind: 'passed', ...lineup };
-}
-
-function generatePenaltyRound(random: Random, lineup: Lineup): RoundInput {
-  return {
-    kind: 'penalty',
-    ...lineup,
-    penalizedPlayerId: random.pickItem(lineup.dealtPlayerIds),
-    penaltyAmount: random.nextInteger(1, 1000),
-  };
-}
-
-function generateImportedRound(random: Random, lineup: Lineup): RoundInput {
-  const details = { dealerPlayerId: lineup.dealerPlayerId, ...generateDeclaration(random, lineup) };
-  const otherDeltas = lineup.dealtPlayerIds.slice(1).map(() => random.nextInteger(-2000, 2000));
-  const deltas = [0 - sum(otherDeltas), ...otherDeltas];
-  return {
-    kind: 'imported',
-    ...lineup,
-    ...mapValues(details, (value) => random.pickItem([value, null])),
-    deltas: zipObject(lineup.dealtPlayerIds, deltas),
-  };
 }
 
 function generateRound(random: Random, game: Game) {

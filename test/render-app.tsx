@@ -12,7 +12,7 @@ import { createTestDatabase, type TestDatabase } from './test-database';
 import { createTestServices } from './test-services';
 
 /** The fake clock of screen tests: Saturday 9 January 2027, 21:00 local time. */
-export const CURRENT_TIME = new Date(2027, 0, 9, 21).getTime();
+const CURRENT_TIME = new Date(2027, 0, 9, 21).getTime();
 
 interface RenderOptions extends Partial<Fixture> {
   url?: string;

@@ -1,6 +1,6 @@
 import { createFakePurchaseService } from '@dev/fake-purchase-service';
 import { createElement } from 'react';
-import { View } from 'react-native';
+import { BackHandler, View } from 'react-native';
 
 import type { TestDatabase } from './test-database';
 
@@ -11,6 +11,7 @@ import type { TestDatabase } from './test-database';
 export function createTestServices(database: TestDatabase, storeScenario?: string) {
   return {
     appearance: { applyDarkMode: jest.fn(), getDynamicColor: jest.fn(() => null) },
+    backButton: BackHandler,
     camera: {
       getPermission: jest.fn(async () => 'granted'),
       requestPermission: jest.fn(async () => 'granted'),

@@ -1,12 +1,10 @@
-import { BackHandler } from 'react-native';
+import type { Services } from '@/services/services';
 
-/** Makes the Escape key act as Android's back button, which react-native-web does not implement. */
-export function installBrowserBackButton(): void {
-  const listeners = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
-  BackHandler.addEventListener = (_eventName, listener) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  };
+type BackButton = Services['backButton'];
+
+/** The Escape key stands in for Android's back button. */
+export function createBrowserBackButton(): BackButton {
+  const listeners = new Set<Parameters<BackButton['addEventListener']>[1]>();
   window.addEventListener('keyup', ({ key, timeStamp }) => {
     if (key === 'Escape') {
       [...listeners]
@@ -14,4 +12,10 @@ export function installBrowserBackButton(): void {
         .some((listener) => listener({ type: 'hardwareBackPress', timeStamp }));
     }
   });
+  return {
+    addEventListener: (_eventName, listener) => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    },
+  };
 }

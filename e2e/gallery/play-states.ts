@@ -124,6 +124,10 @@ export const roundEntryStates: GalleryStates = {
     url: getGalleryUrl('house-rules'),
     arrangeState: fillRoundThenTap({ taker: 'Inès', partner: 'Inès' }),
   },
+  resumed: {
+    url: FIVE_PLAYERS,
+    arrangeState: fillRoundThenTap(WON_ROUND, 'common.close', 'scoreboard.continueRound'),
+  },
   'all-passed': {
     url: getGalleryUrl('house-rules/round'),
     arrangeState: tapButtons('tarot.allPassed'),

@@ -13,13 +13,12 @@ interface CardProps {
   title?: string;
   /** Shown opposite the title. */
   accessory?: ReactNode;
-  flex?: number;
   children: ReactNode;
 }
 
-export function Card({ title, accessory, flex, children }: CardProps): ReactElement {
+export function Card({ title, accessory, children }: CardProps): ReactElement {
   return (
-    <Box {...CARD_PROPS} flex={flex} padding="l" gap="s">
+    <Box {...CARD_PROPS} padding="l" gap="s">
       {title !== undefined && (
         <Box
           flexDirection="row"

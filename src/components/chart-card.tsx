@@ -8,9 +8,9 @@ import { SPACING } from '@/theme/theme';
 import { Avatar } from './avatar';
 import { Card } from './card';
 import { calculateChartGeometry, type ChartSeries } from './chart-geometry';
-import { useContentWidth } from './font-fitting';
 import { LineChart } from './line-chart';
 import { Box, TABULAR_STYLE, Text } from './primitives';
+import { useContentWidth } from './use-content-width';
 
 /** The screen's margins, and the card's padding and border. */
 const HORIZONTAL_INSETS = 4 * SPACING.l + 2;

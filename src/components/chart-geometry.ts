@@ -1,5 +1,5 @@
 import { type ScaleLinear, scaleLinear } from 'd3-scale';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy, zipWith } from 'es-toolkit/array';
 
 export interface ChartSeries {
   player: { id: string; name: string; initials: string; color: string };
@@ -17,7 +17,7 @@ export interface ChartGeometry {
 }
 
 export const LABEL_RADIUS = 9;
-export const LABEL_SPACING = 2 * LABEL_RADIUS + 1;
+const LABEL_SPACING = 2 * LABEL_RADIUS + 1;
 const LABEL_COLUMN_WIDTH = 28;
 const TICK_CHARACTER_WIDTH = 7;
 
@@ -58,9 +58,18 @@ export function calculateChartGeometry(
     endY: scaleY(values.at(-1) ?? 0),
   }));
   const sortedLines = sortBy(unlabelledLines, ['endY']);
-  const labelPositions = spreadLabelPositions(
-    sortedLines.map(({ endY }) => endY),
-    bottomY,
+  const endPositions = sortedLines.map(({ endY }) => endY);
+  const mirrorPositions = (positions: number[]): number[] =>
+    positions.map((position) => height - position).reverse();
+  const lowerPositions = spreadLabelPositions(endPositions, bottomY);
+  const upperPositions = mirrorPositions(
+    spreadLabelPositions(mirrorPositions(endPositions), bottomY),
+  );
+  // The mean of both directions centres a group of labels on its lines.
+  const labelPositions = zipWith(
+    lowerPositions,
+    upperPositions,
+    (lower, upper) => (lower + upper) / 2,
   );
   const lines = sortedLines.map((line, index) => ({
     ...line,

@@ -1,8 +1,5 @@
 import { memoize } from 'es-toolkit/function';
 import { clamp, sumBy } from 'es-toolkit/math';
-import { useWindowDimensions } from 'react-native';
-
-import { MAX_CONTENT_WIDTH } from '@/theme/theme';
 
 /** Approximate advance widths in em, rounded up from Inter SemiBold and Fraunces. */
 const estimateCharacterWidth = memoize((character: string): number => {
@@ -33,8 +30,4 @@ export function fitFontSize(
 ): number {
   const maxUnitWidth = Math.max(...texts.map((text) => estimateTextWidth(text, 1)));
   return clamp(Math.floor((width / maxUnitWidth) * 2) / 2, range.min, range.max);
-}
-
-export function useContentWidth(): number {
-  return Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
 }

@@ -3,8 +3,9 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 
 import { SPACING } from '@/theme/theme';
 
+import { useFooterKeyboardOverlap } from './footer';
 import { Box } from './primitives';
-import { SCREEN_CONTENT_STYLE } from './screen';
+import { SCREEN_CONTENT_STYLE } from './scroll-content';
 
 interface FormContentProps {
   /** Stays above the keyboard. */
@@ -15,6 +16,7 @@ interface FormContentProps {
 /** Scrolling content that keeps the focused input and its error above the keyboard and `footer`. */
 export function FormContent({ footer, children }: FormContentProps): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
+  const keyboardOverlap = useFooterKeyboardOverlap();
   return (
     <>
       <KeyboardAwareScrollView
@@ -27,6 +29,7 @@ export function FormContent({ footer, children }: FormContentProps): ReactElemen
         </Box>
       </KeyboardAwareScrollView>
       <KeyboardStickyView
+        offset={{ opened: keyboardOverlap }}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >
         {footer}

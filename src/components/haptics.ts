@@ -1,7 +1,17 @@
-import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  notificationAsync,
+  NotificationFeedbackType,
+  performAndroidHapticsAsync,
+  selectionAsync,
+} from 'expo-haptics';
+import { Platform } from 'react-native';
 
 export function playSelectionHaptic(): void {
-  void selectionAsync();
+  // On Android, selectionAsync runs the vibrator for 50 ms and ignores the touch feedback setting.
+  void (Platform.OS === 'android'
+    ? performAndroidHapticsAsync(AndroidHaptics.Keyboard_Tap)
+    : selectionAsync());
 }
 
 export function playSuccessHaptic(): void {

@@ -13,7 +13,6 @@ interface IconButtonProps {
   onPress: () => void;
   color?: ThemeColor;
   backgroundColor?: ThemeColor;
-  isDisabled?: boolean;
 }
 
 export function IconButton({
@@ -22,13 +21,12 @@ export function IconButton({
   onPress,
   color,
   backgroundColor = 'transparent',
-  isDisabled,
 }: IconButtonProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <Touchable
       aria-label={label}
-      disabled={isDisabled}
+
       onPress={() => onPress()}
       style={[styles.button, { backgroundColor: colors[backgroundColor] }]}
     >

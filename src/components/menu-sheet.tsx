@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
+import { Keyboard } from 'react-native';
 
 import { RowGroup } from './card';
 import { ButtonRow, type ListRowProps } from './list-row';
@@ -19,6 +20,7 @@ interface MenuSheetProps {
 }
 
 export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactElement {
+  useEffect(() => Keyboard.dismiss(), []);
   const selectItem = (item: MenuItem): void => {
     if (!item.opensSheet) {
       onClose();

@@ -5,7 +5,7 @@ import { getPlayerLineColor } from '@/theme/accent-palette';
 import { MIN_TOUCH_SIZE, RADII, SPACING, useAppTheme } from '@/theme/theme';
 
 import { playSelectionHaptic } from './haptics';
-import { FITTED_TEXT_PROPS, Text } from './primitives';
+import { FITTED_TEXT_PROPS, getFittedNameProps, Text } from './primitives';
 import { Touchable } from './touchable';
 
 export interface OptionContent {
@@ -67,7 +67,7 @@ export function OptionButton({
         variant="label"
         fontSize={fontSize}
         color={isSelected ? selectedForeground : 'text'}
-        {...FITTED_TEXT_PROPS}
+        {...(playerColor ? getFittedNameProps(label) : FITTED_TEXT_PROPS)}
       >
         {label}
       </Text>

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 
 import { SPACING } from '@/theme/theme';
 
-import { estimateTextWidth, fitFontSize, useContentWidth } from './font-fitting';
+import { estimateTextWidth, fitFontSize } from './font-fitting';
 import { OptionButton, type OptionContent } from './option-button';
 import { Box } from './primitives';
 import { Section } from './section';
+import { useContentWidth } from './use-content-width';
 
-export interface Option<Value> extends OptionContent {
+interface Option<Value> extends OptionContent {
   value: Value;
   /** Shown when the labels do not fit even at the smallest font size. */
   shortLabel?: string;

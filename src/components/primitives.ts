@@ -1,5 +1,5 @@
 import { createBox, createText } from '@shopify/restyle';
-import type { TextStyle, ViewStyle } from 'react-native';
+import type { TextProps, TextStyle, ViewStyle } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, type Theme } from '@/theme/theme';
 
@@ -15,10 +15,16 @@ export const CONTENT_WIDTH_STYLE: ViewStyle = {
 
 export const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 
-/** For text in a cell of fixed width: one line, which shrinks before it is truncated. */
+/** For text in a cell of fixed width: one line, which shrinks to fit. */
 export const FITTED_TEXT_PROPS = {
   numberOfLines: 1,
   adjustsFontSizeToFit: true,
-  minimumFontScale: 0.7,
   maxFontSizeMultiplier: 1.4,
 } as const;
+
+const MAX_FITTED_NAME_LENGTH = 10;
+
+/** A long name is truncated instead: Fabric ignores `minimumFontScale` and shrinks to 4 points. */
+export function getFittedNameProps(name: string): TextProps {
+  return { ...FITTED_TEXT_PROPS, adjustsFontSizeToFit: name.length <= MAX_FITTED_NAME_LENGTH };
+}

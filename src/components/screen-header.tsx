@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from './icon-button';
-import { Box, CONTENT_WIDTH_STYLE, FITTED_TEXT_PROPS, Text } from './primitives';
+import { Box, CONTENT_WIDTH_STYLE, Text } from './primitives';
 import { useScreenNavigation } from './use-screen-navigation';
 
 interface ScreenHeaderProps {
@@ -44,7 +44,13 @@ export function ScreenHeader({
       />
       <Box flex={1} paddingHorizontal="xs">
         {typeof title === 'string' ? (
-          <Text role="heading" variant="heading" color={color} {...FITTED_TEXT_PROPS}>
+          <Text
+            role="heading"
+            variant="heading"
+            color={color}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.2}
+          >
             {title}
           </Text>
         ) : (

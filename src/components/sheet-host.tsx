@@ -1,4 +1,5 @@
 import { omit } from 'es-toolkit/object';
+import { useIsFocused } from 'expo-router';
 import {
   createContext,
   type Dispatch,
@@ -13,6 +14,7 @@ import {
 } from 'react';
 
 import { Box } from './primitives';
+import { TouchBlocker } from './touch-blocker';
 
 type SheetById = Record<string, ReactNode>;
 
@@ -24,6 +26,7 @@ const SetSheetsContext = createContext<Dispatch<SetStateAction<SheetById>> | nul
  */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const [sheetById, setSheetById] = useState<SheetById>({});
+  const isFocused = useIsFocused();
   const sheets = Object.entries(sheetById);
   return (
     <SetSheetsContext value={setSheetById}>
@@ -33,6 +36,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
       {sheets.map(([id, sheet]) => (
         <Fragment key={id}>{sheet}</Fragment>
       ))}
+      {isFocused && <TouchBlocker key={Object.keys(sheetById).join()} />}
     </SetSheetsContext>
   );
 }

@@ -1,5 +1,6 @@
+import { useNavigation } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -10,9 +11,9 @@ import { RADII, SPACING, useAppTheme } from '@/theme/theme';
 import { Banner } from './banner';
 import { Button } from './button';
 import { Entrance } from './entrance';
+import { Footer, useFooterKeyboardOverlap } from './footer';
 import { IconButton } from './icon-button';
 import { Box, CONTENT_WIDTH_STYLE, Text } from './primitives';
-import { Footer } from './screen';
 import { SheetPortal } from './sheet-host';
 import { useAnnouncement } from './use-announcement';
 import { useBackHandler } from './use-back-handler';
@@ -25,6 +26,18 @@ interface SheetProps {
   /** Makes the close button, the scrim and the back button ask for confirmation. */
   hasUnsavedChanges?: boolean;
   children: ReactNode;
+}
+
+/** iOS's swipe would remove the screen, and the sheet with it. */
+function useSwipeBackLock(isLocked: boolean): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (!isLocked) {
+      return undefined;
+    }
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation, isLocked]);
 }
 
 /** A bottom sheet, open for as long as it is mounted. */
@@ -41,12 +54,15 @@ export function Sheet({
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const requestClose = hasUnsavedChanges ? (): void => setIsConfirmingClose(true) : onClose;
   useBackHandler(requestClose);
+  useSwipeBackLock(hasUnsavedChanges);
   useAnnouncement(title);
+  const keyboardOverlap = useFooterKeyboardOverlap();
   return (
     <SheetPortal>
       <KeyboardAvoidingView
         behavior="padding"
         automaticOffset
+        keyboardVerticalOffset={-keyboardOverlap}
         style={[StyleSheet.absoluteFill, styles.overlay, { paddingTop: insets.top + SPACING.l }]}
       >
         <Pressable

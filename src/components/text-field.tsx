@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type Ref, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
@@ -12,11 +12,11 @@ import { Section } from './section';
 interface InputProps extends TextInputProps {
   label: string;
   isInvalid?: boolean;
-  ref?: Ref<TextInput>;
 }
 
 /** A text input whose `label` is for screen readers only. */
 export function Input({ label, isInvalid = false, style, ...props }: InputProps): ReactElement {
+  const { t } = useTranslation();
   const { colors, colorScheme } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.border;
@@ -24,6 +24,7 @@ export function Input({ label, isInvalid = false, style, ...props }: InputProps)
     <TextInput
       aria-label={label}
       autoCorrect={false}
+      inputAccessoryViewButtonLabel={t('common.done')}
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={1.6}
       placeholderTextColor={colors.textMuted}
@@ -44,19 +45,36 @@ export function Input({ label, isInvalid = false, style, ...props }: InputProps)
   );
 }
 
+export interface TextFieldHandle {
+  clearText: () => void;
+}
+
 interface TextFieldProps extends Omit<InputProps, 'isInvalid' | 'value'> {
+  ref?: Ref<TextFieldHandle>;
   error: DisplayableError | null;
 }
 
 /**
- * Uncontrolled. Props reach a sheet's content one commit late, and React Native reverts a
+ * Holds its own text. Props reach a sheet's content one commit late, and React Native reverts a
  * controlled input whose `value` lags behind its native text.
  */
-export function TextField({ error, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  error,
+  defaultValue = '',
+  onChangeText,
+  ref,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const [text, setText] = useState(defaultValue);
+  useImperativeHandle(ref, () => ({ clearText: () => setText('') }));
+  const changeText = (newText: string): void => {
+    setText(newText);
+    onChangeText?.(newText);
+  };
   const { t } = useTranslation();
   return (
     <Section title={inputProps.label} isDense>
-      <Input {...inputProps} isInvalid={error !== null} />
+      <Input {...inputProps} value={text} onChangeText={changeText} isInvalid={error !== null} />
       {error && <FieldError message={getErrorMessage(t, error)} />}
     </Section>
   );

@@ -1,7 +1,7 @@
 import { type Href, router, useNavigation } from 'expo-router';
 
 interface ScreenNavigation {
-  pushRoute: (href: Href) => void;
+  navigateToRoute: (href: Href) => void;
   replaceRoute: (href: Href) => void;
   /** Returns to Home, then opens `href` above it if one is given. */
   resetToHome: (href?: Href) => void;
@@ -20,7 +20,7 @@ export function useScreenNavigation(): ScreenNavigation {
   };
   return {
     runIfFocused,
-    pushRoute: (href) => runIfFocused(() => router.navigate(href)),
+    navigateToRoute: (href) => runIfFocused(() => router.navigate(href)),
     replaceRoute: (href) => runIfFocused(() => router.replace(href)),
     resetToHome: (href) =>
       runIfFocused(() => {

@@ -15,7 +15,7 @@ export interface GameListItem extends Pick<Game, 'id' | 'title' | 'status' | 'cr
   seats: (Seat & PlayerTotal)[];
 }
 
-export interface GameListFilter {
+interface GameListFilter {
   /** Matches a game whose title contains it. An empty string matches every game. */
   titleSearchKey: string;
   /** Also matches a game that seats one of these players. */

@@ -1,13 +1,12 @@
-import { count, eq, or, sql } from 'drizzle-orm';
-import { compact } from 'es-toolkit/array';
+import { and, eq, ne, or, sql } from 'drizzle-orm';
+import { compact, uniq } from 'es-toolkit/array';
 
 import type { Game, GameId } from '@/domain/game';
-import type { PlayerId } from '@/domain/player';
 
 import type { Database } from './database';
 import { selectGame } from './game-queries';
 import { defineQuery, isInJsonArray } from './prepared-query';
-import { gamePlayers, games } from './schema';
+import { gamePlayers, games, roundDeltas, rounds } from './schema';
 
 const getAllIdsQuery = defineQuery((database) =>
   database.select({ id: games.id }).from(games).orderBy(games.createdAt, games.id).prepare(),
@@ -22,17 +21,28 @@ const getCopyIdsQuery = defineQuery((database) => {
     .prepare();
 });
 
-const getIdsByPlayersQuery = defineQuery((database) => {
-  const playerCount = sql.placeholder('playerCount');
+const getSimilarIdsQuery = defineQuery((database) => {
+  const isKnownScore = isInJsonArray(
+    sql`(${gamePlayers.playerId} || ':' || ${roundDeltas.delta})`,
+    'scoreKeys',
+  );
   return database
-    .select({ id: gamePlayers.gameId })
-    .from(gamePlayers)
-    .groupBy(gamePlayers.gameId)
-    .having(
-      sql`sum(${isInJsonArray(gamePlayers.playerId, 'playerIds')}) IN (${count()}, ${playerCount})`,
-    )
+    .selectDistinct({ id: gamePlayers.gameId })
+    .from(roundDeltas)
+    .innerJoin(gamePlayers, eq(gamePlayers.rowId, roundDeltas.seatRowId))
+    .where(ne(roundDeltas.delta, 0))
+    .groupBy(roundDeltas.roundRowId)
+    .having(sql`min(${isKnownScore})`)
     .prepare();
 });
+
+const getCsvIdsQuery = defineQuery((database) =>
+  database
+    .select({ id: rounds.gameId })
+    .from(rounds)
+    .where(and(eq(rounds.roundIndex, 0), eq(rounds.kind, 'imported')))
+    .prepare(),
+);
 
 function selectGames(database: Database, rows: { id: GameId }[]): Game[] {
   return compact(rows.map(({ id }) => selectGame(database, id)));
@@ -50,13 +60,18 @@ export function selectGameCopies(database: Database, originalId: GameId): Game[]
   return selectGames(database, getCopyIdsQuery(database).all({ originalId }));
 }
 
-/** The games whose players are a subset or a superset of `playerIds`. */
-export function selectGamesWithPlayers(database: Database, playerIds: PlayerId[]): Game[] {
+/** The games with a round whose non-zero deltas all occur, for the same players, in `game`. */
+export function selectGamesWithSimilarRound(database: Database, game: Game): Game[] {
+  const scoreKeys = game.rounds.flatMap(({ deltas }) =>
+    Object.entries(deltas).map((entry) => entry.join(':')),
+  );
   return selectGames(
     database,
-    getIdsByPlayersQuery(database).all({
-      playerIds: JSON.stringify(playerIds),
-      playerCount: playerIds.length,
-    }),
+    getSimilarIdsQuery(database).all({ scoreKeys: JSON.stringify(uniq(scoreKeys)) }),
   );
+}
+
+/** The games that were created by a CSV import. */
+export function selectCsvGames(database: Database): Game[] {
+  return selectGames(database, getCsvIdsQuery(database).all());
 }

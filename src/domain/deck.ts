@@ -30,7 +30,7 @@ export const EMPTY_CARD_PILE: CardPile = {
   cardCounts: { king: 0, queen: 0, knight: 0, jack: 0, other: 0 },
 };
 
-export interface DealFormat {
+interface DealFormat {
   handSize: number;
   chienSize: number;
   poigneeTrumpCounts: Record<Exclude<Poignee, 'none'>, number>;

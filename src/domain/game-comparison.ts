@@ -90,6 +90,13 @@ export function matchGameByDeltas(localGames: Game[], incomingGame: Game): GameM
   return findClosestMatch(similarGames, incomingGame, haveEqualDeltas);
 }
 
+/** Recognises a game whose CSV was imported earlier, and which therefore has no local copy by id. */
+export function matchCsvCopy(csvGames: Game[], incomingGame: Game): GameMatch | null {
+  const candidates = csvGames.filter(({ rounds }) => rounds.length === incomingGame.rounds.length);
+  const match = matchGameByDeltas(candidates, incomingGame);
+  return match?.relation === 'identical' ? match : null;
+}
+
 export interface GamePairing {
   incomingGame: Game;
   match: GameMatch | null;

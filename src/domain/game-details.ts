@@ -4,7 +4,7 @@ import { calculateTotals } from './ranking';
 import { createFailure, createSuccess, type Result } from './result';
 import { countCodePoints, normalizeText } from './text';
 
-export type GameDetailsError =
+type GameDetailsError =
   { kind: 'titleTooLong'; limit: number } | { kind: 'invalidEndCondition'; limit: number };
 
 export interface EndConditionProgress extends EndCondition {

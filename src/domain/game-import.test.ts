@@ -39,3 +39,14 @@ test('replaceDifferingRounds imports a doubled contract whose all-passed round i
     deltas: { hugo: -100 },
   });
 });
+
+test('replaceDifferingRounds keeps the local rounds that follow an inserted row', () => {
+  const localGame = buildGame({ rounds: [{ takerPoints: 50 }, { takerPoints: 60 }] });
+  const sheetGame = buildGame({
+    rounds: [50, 55, 60].map((takerPoints) => ({ id: `row-${takerPoints}`, takerPoints })),
+  });
+
+  const { rounds } = replaceDifferingRounds(localGame, sheetGame);
+
+  expect(rounds.map(({ id }) => id)).toEqual(['round-1', 'row-55', 'round-2']);
+});

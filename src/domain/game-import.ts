@@ -1,11 +1,11 @@
-import { unionBy } from 'es-toolkit/array';
+import { compact, unionBy } from 'es-toolkit/array';
 
 import type { Game } from './game';
 import { type GameMatch, haveEqualDeltas } from './game-comparison';
 import { dropUnusedRemovedSeats } from './game-seats';
 import { getOriginalGameId } from './game-transfer';
 import type { PlayerId } from './player';
-import type { Round } from './round';
+import type { Round, RoundId } from './round';
 import { scoreRound } from './round-scoring';
 import { getNextDealerId, type Seat } from './seating';
 
@@ -39,19 +39,21 @@ function findDealerAfterImport(localGame: Game, rounds: Round[]): PlayerId {
 /** For a CSV, which lacks bonuses, rules and seat states: only the differing rounds are taken. */
 export function replaceDifferingRounds(localGame: Game, incomingGame: Game): Game {
   const rounds: Round[] = [];
+  const keptRoundIds = new Set<RoundId | undefined>();
+  const endOffset = localGame.rounds.length - incomingGame.rounds.length;
   for (const [roundIndex, incomingRound] of incomingGame.rounds.entries()) {
     const localRound = localGame.rounds[roundIndex];
-    // Replacing an earlier all-passed round changes the Pousse multiplier of `localRound`.
-    const rescoredRound =
-      localRound && scoreRound(localRound, roundIndex, { ...localGame, rounds });
-    if (rescoredRound && haveEqualDeltas(rescoredRound, incomingRound)) {
-      rounds.push(rescoredRound);
-    } else {
-      const { createdAt } = localRound ?? rounds.at(-1) ?? localGame;
-      rounds.push({ ...incomingRound, createdAt });
-    }
+    // The second candidate aligns the rounds that follow an inserted or deleted row. Rescoring is
+    // needed because replacing an earlier all-passed round changes a Pousse multiplier.
+    const keptRound = compact([localRound, localGame.rounds[roundIndex + endOffset]])
+      .filter(({ id }) => !keptRoundIds.has(id))
+      .map((round) => scoreRound(round, roundIndex, { ...localGame, rounds }))
+      .find((round) => haveEqualDeltas(round, incomingRound));
+    const { createdAt } = localRound ?? rounds.at(-1) ?? localGame;
+    rounds.push(keptRound ?? { ...incomingRound, createdAt });
+    keptRoundIds.add(keptRound?.id);
   }
-  // A player who joined on the other phone is seated paused, since the local table may be full.
+  // New seats are paused, so that the game cannot exceed MAX_ACTIVE_PLAYER_COUNT.
   const pausedSeats = incomingGame.seats.map((seat): Seat => ({ ...seat, state: 'paused' }));
   const game = {
     ...localGame,

@@ -19,7 +19,7 @@ export type SeatError =
 
 type SeatResult = Result<Game, SeatError>;
 
-export function hasRecordedRound(game: Game, playerId: PlayerId): boolean {
+function hasRecordedRound(game: Game, playerId: PlayerId): boolean {
   return game.rounds.some((round) => getParticipantIds(round).includes(playerId));
 }
 

@@ -5,13 +5,13 @@ import type { PlayerId } from './player';
 import { calculateRunningTotals } from './ranking';
 import { findContractOutcome } from './scoring';
 
-export interface ContractTally {
+interface ContractTally {
   playerId: PlayerId;
   wonCount: number;
   lostCount: number;
 }
 
-export interface GameHighlight {
+interface GameHighlight {
   kind: 'bestRound' | 'worstRound' | 'mostContracts' | 'longestLead';
   playerIds: PlayerId[];
   /** A delta when `roundNumber` is present, otherwise a count. */

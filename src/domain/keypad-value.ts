@@ -8,7 +8,7 @@ export interface KeypadValue {
   isPrefilled: boolean;
 }
 
-export const EMPTY_KEYPAD_VALUE: KeypadValue = { digits: '', hasHalf: false, isPrefilled: false };
+const EMPTY_KEYPAD_VALUE: KeypadValue = { digits: '', hasHalf: false, isPrefilled: false };
 
 export function createKeypadValue(value: number | null): KeypadValue {
   return value === null

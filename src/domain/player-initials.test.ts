@@ -1,7 +1,8 @@
 import { createSamplePlayers } from '@dev/fixtures/sample-players';
 import { keyBy } from 'es-toolkit/array';
 
-import { addInitials, createPlayerLookup } from './player-initials';
+import { addInitials } from './player-initials';
+import { createPlayerLookup } from './player-lookup';
 
 test.each([
   [

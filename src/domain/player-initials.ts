@@ -1,6 +1,4 @@
-import { compact, keyBy } from 'es-toolkit/array';
-
-import type { Player, PlayerId } from './player';
+import type { Player } from './player';
 
 export interface PlayerWithInitials extends Player {
   initials: string;
@@ -45,22 +43,4 @@ export function addInitials<Named extends { name: string }>(
     usedInitials.add(initials);
     return { ...player, initials };
   });
-}
-
-export type GetPlayer = (playerId: PlayerId) => PlayerWithInitials;
-
-/** Resolves the ids of `seats` to profiles whose initials are distinct among those seats. */
-export function createPlayerLookup(
-  seats: readonly { playerId: PlayerId }[],
-  profileById: Record<PlayerId, Player>,
-): GetPlayer {
-  const profiles = compact(seats.map(({ playerId }) => profileById[playerId]));
-  const playerById = keyBy(addInitials(profiles), (player) => player.id);
-  return (playerId) => {
-    const player = playerById[playerId];
-    if (!player) {
-      throw new Error(`No seated profile has playerId=${playerId}`);
-    }
-    return player;
-  };
 }

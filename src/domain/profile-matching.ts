@@ -85,8 +85,8 @@ export function reassignProfile(
 /** `name`, or "Name 2", "Name 3" and so on while one of `players` has it. */
 function createUniqueName(name: string, players: Player[]): string {
   let uniqueName = name;
-  for (let number = 2; findPlayerByName(players, uniqueName); number += 1) {
-    const suffix = ` ${number}`;
+  for (let suffixNumber = 2; findPlayerByName(players, uniqueName); suffixNumber += 1) {
+    const suffix = ` ${suffixNumber}`;
     uniqueName =
       [...name]
         .slice(0, MAX_PLAYER_NAME_LENGTH - suffix.length)

@@ -1,7 +1,7 @@
 import { getOpposingOudlerCount, OUDLER_POINTS, TOTAL_CARD_POINTS } from './deck';
 import type { ContractRoundInput, OudlerCount } from './round';
 
-export type RoundHint =
+type RoundHint =
   | 'attackPetitWithoutOudler'
   | 'defensePetitWithoutOudler'
   | 'chelemOnLostContract'

@@ -1,6 +1,6 @@
-import { type } from 'arktype';
 import { countBy, uniq, xor } from 'es-toolkit/array';
 
+import { type } from './arktype';
 import {
   MAX_DEALT_PLAYER_COUNT,
   MAX_IMPORTED_DELTA,
@@ -32,7 +32,7 @@ export interface InvalidRoundError {
 /** Maps a field name to whether its value is consistent with the rest of the round. */
 type FieldChecks = Record<string, boolean>;
 
-export const MAX_MISERE_COUNT_PER_PLAYER = 2;
+const MAX_MISERE_COUNT_PER_PLAYER = 2;
 
 export const takerPointsSchema = type('0 <= number <= 91').narrow((points) =>
   Number.isInteger(points * 2),

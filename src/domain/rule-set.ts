@@ -1,4 +1,4 @@
-import { type } from 'arktype';
+import { type } from './arktype';
 
 const scoreValueSchema = type('-1000 <= number.integer <= 1000');
 const multiplierSchema = type('1 <= number.integer <= 20');

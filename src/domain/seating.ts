@@ -1,3 +1,4 @@
+import { MAX_ACTIVE_PLAYER_COUNT } from './limits';
 import type { PlayerId } from './player';
 import type { Lineup } from './round';
 
@@ -26,6 +27,12 @@ export function getSeatedPlayerIds(seats: readonly Seat[]): PlayerId[] {
 
 export function getActivePlayerIds(seats: readonly Seat[]): PlayerId[] {
   return getSeatedPlayerIds(seats.filter((seat) => seat.state === 'active'));
+}
+
+/** The players for a following game: paused ones too, unless that exceeds the player limit. */
+export function getRemainingPlayerIds(seats: readonly Seat[]): PlayerId[] {
+  const playerIds = getSeatedPlayerIds(seats.filter((seat) => seat.state !== 'removed'));
+  return playerIds.length > MAX_ACTIVE_PLAYER_COUNT ? getActivePlayerIds(seats) : playerIds;
 }
 
 export function getPlayerStatus(seat: Seat, lineup: Lineup): PlayerStatus {

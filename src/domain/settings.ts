@@ -1,5 +1,4 @@
-import { type } from 'arktype';
-
+import { type } from './arktype';
 import { DEFAULT_RULE_SET, ruleSetSchema } from './rule-set';
 
 export const ACCENT_NAMES = ['green', 'blue', 'burgundy', 'violet', 'copper', 'slate'] as const;

@@ -31,7 +31,7 @@ export interface PlayerOverview extends ActivityCounts {
   bestGameCreatedAt: number;
 }
 
-export interface SuccessCounts {
+interface SuccessCounts {
   wonCount: number;
   /** Contracts whose outcome is known, which an imported one's may not be. */
   decidedCount: number;
@@ -72,7 +72,7 @@ export interface RoundRecord {
   createdAt: number;
 }
 
-export interface RoundRecords {
+interface RoundRecords {
   bestRound: RoundRecord | null;
   worstRound: RoundRecord | null;
 }
@@ -101,7 +101,7 @@ export interface PlayerStatistics extends RoundRecords {
   longestStreak: StreakRecord | null;
 }
 
-export interface TableStatistics extends RoundRecords {
+export interface OverallStatistics extends RoundRecords {
   contractGroups: ContractGroup[];
   longestStreak: StreakRecord | null;
   longestGame: GameLengthRecord | null;
@@ -112,7 +112,7 @@ export type LeaderboardSortKey = (typeof LEADERBOARD_SORT_KEYS)[number];
 
 export const MIN_RANKED_ROUND_COUNT = 10;
 
-export interface Leaderboard {
+interface Leaderboard {
   /** Equal values of the sort key share a rank. */
   rankedPlayers: (PlayerOverview & { rank: number })[];
   unrankedPlayers: PlayerOverview[];
@@ -123,9 +123,9 @@ export function buildLeaderboard(
   sortKey: LeaderboardSortKey,
 ): Leaderboard {
   const sortedPlayers = orderBy(players, [sortKey, 'total'], ['desc']);
-  const [regularPlayers, unrankedPlayers] = partition(
+  const [rankablePlayers, unrankedPlayers] = partition(
     sortedPlayers,
     ({ roundCount }) => roundCount >= MIN_RANKED_ROUND_COUNT,
   );
-  return { rankedPlayers: assignRanks(regularPlayers, sortKey), unrankedPlayers };
+  return { rankedPlayers: assignRanks(rankablePlayers, sortKey), unrankedPlayers };
 }

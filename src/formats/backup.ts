@@ -1,12 +1,12 @@
-import { type } from 'arktype';
 import { keyBy } from 'es-toolkit/array';
 
+import { type } from '@/domain/arktype';
 import { mapInBatches } from '@/domain/batching';
 import type { Game } from '@/domain/game';
 import type { Backup } from '@/domain/game-transfer';
 import { MAX_BACKUP_MEGABYTES } from '@/domain/limits';
 import { type PlayerId, validatePlayerNames } from '@/domain/player';
-import { createPlayerLookup } from '@/domain/player-initials';
+import { createPlayerLookup } from '@/domain/player-lookup';
 import { collectResults, createFailure, createSuccess, type Result } from '@/domain/result';
 import { settingsSchema } from '@/domain/settings';
 

@@ -19,7 +19,7 @@ const THOUSANDS_SPACE_PATTERN = /(\d)\s(?=\d{3})/g;
 /** "1,248" is 1248 in English and 1.248 in French. */
 const AMBIGUOUS_NUMBER_PATTERN = /[.,]\d{3}$/;
 
-/** A lone dash or slash is how people mark a player who sat out. */
+/** A lone dash or slash marks a player who was not dealt in. */
 export function isBlankCell(cell: string): boolean {
   return /^[-–—/]?$/.test(cell);
 }

@@ -1,7 +1,7 @@
-import { type } from 'arktype';
 import { pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 
+import { type } from '@/domain/arktype';
 import { type Game, GAME_STATUSES } from '@/domain/game';
 import {
   createPlaceholderPlayerId,
@@ -106,8 +106,11 @@ function convertPayloadToTransfer(payload: GamePayload): GameTransfer {
       color: colorIndex === undefined ? undefined : PLAYER_COLORS[colorIndex],
     })),
   );
-  if (!players.ok || !isValidGame(game)) {
-    throw new PayloadError(`The game violates a domain invariant (id=${payload.id})`);
+  if (!players.ok) {
+    throw new PayloadError(`Invalid player name: ${players.error.name} (id=${payload.id})`);
+  }
+  if (!isValidGame(game)) {
+    throw new PayloadError(`isValidGame returned false (id=${payload.id})`);
   }
   return { game: { ...game, rounds: scoreRounds(game) }, players: players.value };
 }

@@ -1,6 +1,6 @@
-import { type } from 'arktype';
 import { attempt } from 'es-toolkit/util';
 
+import { type } from '@/domain/arktype';
 import type { Backup, GameTransfer } from '@/domain/game-transfer';
 import { MAX_BACKUP_MEGABYTES, MAX_GAME_FILE_MEGABYTES } from '@/domain/limits';
 import { createFailure, createSuccess, type Result } from '@/domain/result';

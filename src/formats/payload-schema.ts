@@ -1,5 +1,4 @@
-import { type } from 'arktype';
-
+import { type } from '@/domain/arktype';
 import { END_CONDITION_KINDS } from '@/domain/game';
 import { MAX_ROUND_COUNT, MAX_SEAT_COUNT } from '@/domain/limits';
 
@@ -7,7 +6,7 @@ import { MAX_ROUND_COUNT, MAX_SEAT_COUNT } from '@/domain/limits';
 
 export const FORMAT_VERSION = 1;
 
-/** About 3,000 years on each side of 1970: the user can give a game any date. */
+/** About 3,000 years on each side of 1970. */
 const MAX_TIMESTAMP = 1e14;
 
 const indexSchema = type('number.integer >= 0');

@@ -28,9 +28,9 @@ type PartialDeclaration = Pick<ImportedRoundInput, keyof ContractDeclaration>;
 const ROUND_KINDS = ['contract', 'passed', 'penalty', 'imported'] as const;
 const DECLARATION_FIELD_COUNT = 5;
 
-function requireField<Value>(value: Value | null | undefined): Value {
+function requireField<Value>(value: Value | null | undefined, fieldName: string): Value {
   if (value === null || value === undefined) {
-    throw new PayloadError('A required round field is missing');
+    throw new PayloadError(`Round field ${fieldName} must be present, got ${String(value)}`);
   }
   return value;
 }
@@ -127,12 +127,15 @@ function decodeRoundInput(
     const deltas = Object.fromEntries(
       context.dealtPlayerIds.map((playerId, index) => [
         playerId,
-        requireField(trailingFields[index]),
+        requireField(trailingFields[index], 'delta'),
       ]),
     );
     return { kind, ...context, ...decodeDeclaration(fields, playerIds), deltas };
   }
-  const lineup = { ...context, dealerPlayerId: requireField(context.dealerPlayerId) };
+  const lineup = {
+    ...context,
+    dealerPlayerId: requireField(context.dealerPlayerId, 'dealerPlayerId'),
+  };
   if (kind === 'passed') {
     return { kind, ...lineup };
   }
@@ -142,7 +145,7 @@ function decodeRoundInput(
       kind,
       ...lineup,
       penalizedPlayerId: getItemAt(playerIds, seatIndex),
-      penaltyAmount: requireField(penaltyAmount),
+      penaltyAmount: requireField(penaltyAmount, 'penaltyAmount'),
     };
   }
   const { takerId, partnerId, contract, oudlers, takerPoints } = decodeDeclaration(
@@ -153,11 +156,11 @@ function decodeRoundInput(
     kind,
     ...lineup,
     ...decodeBonuses(trailingFields, playerIds),
-    takerId: requireField(takerId),
+    takerId: requireField(takerId, 'takerId'),
     partnerId,
-    contract: requireField(contract),
-    oudlers: requireField(oudlers),
-    takerPoints: requireField(takerPoints),
+    contract: requireField(contract, 'contract'),
+    oudlers: requireField(oudlers, 'oudlers'),
+    takerPoints: requireField(takerPoints, 'takerPoints'),
   };
 }
 

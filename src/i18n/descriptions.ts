@@ -3,9 +3,13 @@ import type { TFunction } from 'i18next';
 
 import type { Game } from '@/domain/game';
 import type { PlayerId } from '@/domain/player';
-import type { Contract, RoundInput } from '@/domain/round';
+import { type Contract, type Lineup, listPoignees, type RoundInput } from '@/domain/round';
 import type { RuleSet } from '@/domain/rule-set';
-import { type ContractOutcome, findContractOutcome } from '@/domain/scoring';
+import {
+  type ContractOutcome,
+  type ContractScoringInput,
+  findContractOutcome,
+} from '@/domain/scoring';
 
 import { type Formatters, joinNames } from './formatters';
 
@@ -13,6 +17,9 @@ type GetNamedPlayer = (playerId: PlayerId) => { name: string };
 
 /** "won by 6" */
 export function describeMargin(t: TFunction, outcome: ContractOutcome): string {
+  if (outcome.pointMargin === 0) {
+    return t('tarot.wonExactly');
+  }
   return t(outcome.isWon ? 'tarot.wonBy' : 'tarot.lostBy', { margin: outcome.announcedMargin });
 }
 
@@ -51,6 +58,14 @@ export function describeDeadPlayers(
       });
 }
 
+/** "Inès deals · Dead: Inès" */
+export function describeLineup(t: TFunction, lineup: Lineup, getPlayer: GetNamedPlayer): string {
+  return compact([
+    t('tarot.dealerDeals', { name: getPlayer(lineup.dealerPlayerId).name }),
+    describeDeadPlayers(t, lineup.deadPlayerIds, getPlayer),
+  ]).join(' · ');
+}
+
 /** "Garde won by 6, taken by Inès, with Margot" */
 export function describeRound(
   t: TFunction,
@@ -71,6 +86,20 @@ export function describeRound(
     round.takerId && t('tarot.takenBy', { name: getPlayer(round.takerId).name }),
     round.partnerId && t('tarot.withPartner', { name: getPlayer(round.partnerId).name }),
   ]).join(', ');
+}
+
+/** One phrase per bonus, such as "Simple poignée". */
+export function describeBonuses(
+  t: TFunction,
+  round: ContractScoringInput,
+  rules: RuleSet,
+): string[] {
+  return compact([
+    round.petitAuBout !== 'none' && t(`roundEntry.breakdown.petit.${round.petitAuBout}`),
+    ...listPoignees(round).map((poignee) => t(`tarot.poigneeNames.${poignee}`)),
+    round.chelem !== 'none' && t(`tarot.chelemNames.${round.chelem}`),
+    rules.miseryEnabled && round.miseres.length > 0 && t('tarot.misere'),
+  ]);
 }
 
 /** "5 players · 11 rounds" */

@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { BackHandler, Linking } from 'react-native';
 
 import type { Services } from '@/services/services';
 
@@ -12,6 +12,7 @@ import { shareService } from './share-service';
 /** Excludes billing, which the development entry replaces even on a phone. */
 export const deviceServices: Omit<Services, 'purchase'> = {
   appearance: appearanceService,
+  backButton: BackHandler,
   camera: cameraService,
   database: databaseService,
   files: fileService,

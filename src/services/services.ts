@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { BackHandler } from 'react-native';
 
 import type { AppearanceService } from './appearance-service';
 import type { CameraService } from './camera-service';
@@ -11,6 +12,7 @@ import type { ShareService } from './share-service';
 /** Everything that an entry point supplies because it needs a stand-in outside a phone. */
 export interface Services {
   appearance: AppearanceService;
+  backButton: Pick<typeof BackHandler, 'addEventListener'>;
   camera: CameraService;
   database: DatabaseService;
   files: FileService;

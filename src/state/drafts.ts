@@ -38,7 +38,7 @@ export function readDraft(get: Getter, gameId: GameId): RoundDraft | null {
     : selectDraft(get(databaseAtom), gameId);
 }
 
-/** A taker alone does not count: a mistaken tap on a column header is no round in progress. */
+/** Ignores `takerId`, which any press on a column header sets. */
 export const getHasDraftAtom = memoize((gameId: GameId) =>
   atom((get) => {
     const draft = get(getDraftAtom(gameId));

@@ -1,4 +1,4 @@
-import { type AppSession, launchApp, relaunchApp } from '@test/app-session';
+import { type AppSession, launchApp, relaunchSession } from '@test/app-session';
 import { buildDefaultRounds, buildGame } from '@test/builders';
 import { createTestDatabase } from '@test/test-database';
 
@@ -85,7 +85,7 @@ test('undoing a game deletion stores the draft that was not yet flushed', async 
 
   app.store.set(restoreGameSnapshotAtom);
 
-  const { store } = await relaunchApp(app);
+  const { store } = await relaunchSession(app);
   expect(store.get(getDraftAtom(GAME.id))).toMatchObject({ takerId: 'hugo' });
 });
 

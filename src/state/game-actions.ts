@@ -8,7 +8,7 @@ import { createFailure, createSuccess } from '@/domain/result';
 import type { RoundDraft } from '@/domain/round-draft';
 
 import { type ActionResult, commitAtom, type UndoableAction, undoSnapshotAtom } from './commit';
-import { getDraftAtom, getHasDraftAtom, markDraftStoredAtom, readDraft } from './drafts';
+import { getHasDraftAtom, markDraftStoredAtom, readDraft } from './drafts';
 import { getGameAtom, invalidateGameQueriesAtom, lastGameWriteAtom, readGame } from './games';
 
 export interface GameNotFoundError {
@@ -55,14 +55,19 @@ export const updateGameAtom = atom(
     if (!storedGame) {
       return createFailure({ kind: 'gameNotFound' });
     }
-    const draft = options.draft === undefined ? undefined : get(getDraftAtom(game.id));
+    const previousDraft = readBeforeWrite(() =>
+      options.draft === undefined ? undefined : readDraft(get, game.id),
+    );
+    if (!previousDraft.ok) {
+      return previousDraft;
+    }
     const now = Date.now();
     const result = set(commitGameAtom, storedGame, { ...game, updatedAt: now }, options.draft);
     if (result.ok && options.undoableAction) {
       set(undoSnapshotAtom, {
         action: options.undoableAction,
         game: storedGame,
-        draft,
+        draft: previousDraft.value,
         createdAt: now,
       });
     }

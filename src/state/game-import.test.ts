@@ -1,5 +1,5 @@
 import { SAMPLE_PLAYERS } from '@dev/fixtures/sample-players';
-import { type AppSession, readAppState, relaunchApp } from '@test/app-session';
+import { type AppSession, readAppState, relaunchSession } from '@test/app-session';
 import { appendRounds, buildGame } from '@test/builders';
 import {
   createProfileLookup,
@@ -102,7 +102,7 @@ describe('a game that is not on the phone', () => {
 
     planCodeImport(session, GAME);
 
-    expect(readAppState(await relaunchApp(session))).toMatchObject({ games: [], players: [] });
+    expect(readAppState(await relaunchSession(session))).toMatchObject({ games: [], players: [] });
   });
 
   test('leaves no profile when a later statement fails', async () => {
@@ -113,7 +113,7 @@ describe('a game that is not on the phone', () => {
     const result = confirmImport(session, plan);
 
     expect(result.error.kind).toBe('writeFailed');
-    expect(readAppState(await relaunchApp(session))).toMatchObject({ games: [], players: [] });
+    expect(readAppState(await relaunchSession(session))).toMatchObject({ games: [], players: [] });
   });
 });
 
@@ -267,13 +267,13 @@ describe('a CSV', () => {
   describe('exported on one side of a join', () => {
     const joinedGame = appendRounds(unwrapResult(addPlayer(GAME, 'margot', 4)), [{}]);
 
-    test('is recognised when the local game has the newcomer', async () => {
+    test('is recognised when the local game has the added player', async () => {
       const session = await launchSeededApp({ games: [joinedGame] });
 
       expect((await planCsvImport(session, GAME)).match.relation).toBe('different');
     });
 
-    test('seats the newcomer paused when the local game lacks them', async () => {
+    test('seats the added player paused when the local game lacks them', async () => {
       const session = await launchSeededApp({ games: [GAME] });
 
       confirmImport(session, await planCsvImport(session, joinedGame));
@@ -282,6 +282,19 @@ describe('a CSV', () => {
         { playerId: 'margot', state: 'paused' },
       ]);
     });
+  });
+
+  test('that was imported first is recognised when the code of its game arrives', async () => {
+    const session = await launchSeededApp({ games: [] });
+    confirmImport(session, await planCsvImport(session, GAME));
+
+    const plan = planImport(
+      session.store,
+      { game: GAME, players: SAMPLE_PLAYERS },
+      { isCsv: false, chosenMapping: null },
+    );
+
+    expect(plan.match.relation).toBe('identical');
   });
 
   test('of another game of the same players is stored without a sourceGameId', async () => {

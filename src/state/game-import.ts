@@ -2,11 +2,20 @@ import { randomUUID } from 'expo-crypto';
 import { atom } from 'jotai';
 
 import type { Database } from '@/database/database';
-import { selectGameCopies, selectGamesWithPlayers } from '@/database/game-lookup-queries';
+import {
+  selectCsvGames,
+  selectGameCopies,
+  selectGamesWithSimilarRound,
+} from '@/database/game-lookup-queries';
 import { selectGame, writeGame } from '@/database/game-queries';
 import { upsertPlayer } from '@/database/player-queries';
 import type { Game, GameId } from '@/domain/game';
-import { type GameMatch, matchGameByDeltas, matchGameCopies } from '@/domain/game-comparison';
+import {
+  type GameMatch,
+  matchCsvCopy,
+  matchGameByDeltas,
+  matchGameCopies,
+} from '@/domain/game-comparison';
 import {
   assignRoundIds,
   copyGame,
@@ -25,7 +34,6 @@ import {
   resolveProfiles,
 } from '@/domain/profile-matching';
 import { createSuccess } from '@/domain/result';
-import { getSeatedPlayerIds } from '@/domain/seating';
 
 import { type ActionResult, commitAtom, undoSnapshotAtom } from './commit';
 import { type AppStore, databaseAtom } from './dependencies';
@@ -72,8 +80,8 @@ export function planImport(
   });
   const game = assignRoundIds(applyResolvedProfiles(transfer.game, profiles), randomUUID);
   const match = isCsv
-    ? matchGameByDeltas(selectGamesWithPlayers(database, getSeatedPlayerIds(game.seats)), game)
-    : matchGameCopies(localCopies, game);
+    ? matchGameByDeltas(selectGamesWithSimilarRound(database, game), game)
+    : (matchGameCopies(localCopies, game) ?? matchCsvCopy(selectCsvGames(database), game));
   return { isCsv, mapping, profiles, game, match };
 }
 

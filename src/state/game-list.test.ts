@@ -12,7 +12,7 @@ import type { AppStore } from './dependencies';
 import {
   gameListAtom,
   gameSearchAtom,
-  lastTablePlayersAtom,
+  latestGamePlayersAtom,
   loadNextGamePageAtom,
 } from './game-list';
 
@@ -87,12 +87,12 @@ test.each([
   },
 );
 
-test('lastTablePlayersAtom omits the paused and archived players of the newest game', async () => {
+test('latestGamePlayersAtom keeps the paused but not the archived players of the newest game', async () => {
   const newestGame = buildGame({ playerIds: ['rose', 'leo', 'ines', 'hugo'] });
   const store = await createStore(
     [unwrapResult(pausePlayer(newestGame, 'leo')), buildGame({ id: 'older', createdAt: 1 })],
     SAMPLE_PLAYERS.map((player) => ({ ...player, archived: player.id === 'ines' })),
   );
 
-  expect(store.get(lastTablePlayersAtom).map(({ id }) => id)).toEqual(['rose', 'hugo']);
+  expect(store.get(latestGamePlayersAtom).map(({ id }) => id)).toEqual(['rose', 'leo', 'hugo']);
 });

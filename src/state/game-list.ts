@@ -1,9 +1,9 @@
 import { atom, type Getter } from 'jotai';
 
 import { type GameListItem, selectGameList } from '@/database/game-list-queries';
-import { MAX_ACTIVE_PLAYER_COUNT } from '@/domain/limits';
 import type { Player, PlayerId } from '@/domain/player';
-import { createPlayerLookup, type PlayerWithInitials } from '@/domain/player-initials';
+import { type PlayerWithInitials } from '@/domain/player-initials';
+import { createPlayerLookup } from '@/domain/player-lookup';
 import { getLeaderIds } from '@/domain/ranking';
 import type { SeatState } from '@/domain/seating';
 import { getSearchKey } from '@/domain/text';
@@ -12,12 +12,12 @@ import { databaseAtom } from './dependencies';
 import { lastGameWriteAtom } from './games';
 import { playerByIdAtom, playersAtom } from './players';
 
-/** Carries its own profiles: Home keeps it while hidden, when a profile can be merged away. */
+/** Carries its own profiles: Home keeps it while hidden, when a merge can delete one. */
 export interface GameOverview extends GameListItem {
   players: (PlayerWithInitials & { state: SeatState; total: number; isLeader: boolean })[];
 }
 
-export const GAME_PAGE_SIZE = 15;
+const GAME_PAGE_SIZE = 15;
 
 const gameLimitAtom = atom(GAME_PAGE_SIZE);
 const searchTextAtom = atom('');
@@ -72,17 +72,14 @@ export const gameListAtom = atom((get) => {
 export const loadNextGamePageAtom = atom(null, (get, set): void => {
   const limit = get(gameLimitAtom);
   if (get(gameListAtom).games.length === limit) {
-    set(gameLimitAtom, limit + GAME_PAGE_SIZE);
+    // The query starts again from the first game, so doubling keeps the total work linear.
+    set(gameLimitAtom, 2 * limit);
   }
 });
 
 /** The players who were still at the table of the newest game, in seat order. */
-export const lastTablePlayersAtom = atom((get): Player[] => {
-  const players = readGameOverviews(get, '', 1).flatMap((game) => game.players);
-  const remainingPlayers = players.filter(
-    ({ state, archived }) => state !== 'removed' && !archived,
-  );
-  return remainingPlayers.length > MAX_ACTIVE_PLAYER_COUNT
-    ? remainingPlayers.filter(({ state }) => state === 'active')
-    : remainingPlayers;
+export const latestGamePlayersAtom = atom((get): Player[] => {
+  const { players = [], seats = [] } = readGameOverviews(get, '', 1)[0] ?? {};
+  const remainingPlayerIds = getRemainingPlayerIds(seats);
+  return players.filter(({ id, archived }) => remainingPlayerIds.includes(id) && !archived);
 });

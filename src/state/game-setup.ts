@@ -10,7 +10,8 @@ import {
   type PlayerCountError,
 } from '@/domain/game';
 import { createSuccess } from '@/domain/result';
-import { getActivePlayerIds } from '@/domain/seating';
+import type { RuleSet } from '@/domain/rule-set';
+import { getRemainingPlayerIds } from '@/domain/seating';
 
 import type { ActionResult } from './commit';
 import { commitGameAtom } from './game-actions';
@@ -22,8 +23,12 @@ type StartGameResult = ActionResult<GameId, PlayerCountError>;
 /** The fields that the user has set. They outlive the screen, so going back loses none. */
 const setupOverridesAtom = atom<Partial<GameSetup>>({});
 
+/** The defaults that `rules` replaced. A later change in Settings takes precedence. */
+const overriddenDefaultRulesAtom = atom<RuleSet | null>(null);
+
 export const gameSetupAtom = atom(
   (get): GameSetup => {
+    const { defaultRules } = get(settingsAtom);
     const overrides = get(setupOverridesAtom);
     // A profile can be archived, deleted or merged between two visits to the screen.
     const playerIds = (overrides.playerIds ?? []).filter(
@@ -32,14 +37,17 @@ export const gameSetupAtom = atom(
     return {
       title: null,
       endCondition: null,
-      rules: get(settingsAtom).defaultRules,
       ...overrides,
+      rules: (get(overriddenDefaultRulesAtom) === defaultRules && overrides.rules) || defaultRules,
       playerIds,
       dealerPlayerId:
         playerIds.find((playerId) => playerId === overrides.dealerPlayerId) ?? playerIds[0] ?? null,
     };
   },
-  (_get, set, changes: Partial<GameSetup>): void => {
+  (get, set, changes: Partial<GameSetup>): void => {
+    if (changes.rules) {
+      set(overriddenDefaultRulesAtom, get(settingsAtom).defaultRules);
+    }
     set(setupOverridesAtom, (overrides) => ({ ...overrides, ...changes }));
   },
 );
@@ -61,12 +69,12 @@ export const startGameAtom = atom(null, (get, set): StartGameResult => {
   return result;
 });
 
-/** Starts a game with the active players and current rules of `game`, and its next dealer. */
+/** Starts a game with the remaining players and current rules of `game`, and its next dealer. */
 export const startRematchAtom = atom(null, (_get, set, game: Game): StartGameResult =>
   set(createGameAtom, {
     title: null,
     endCondition: game.endCondition,
-    playerIds: getActivePlayerIds(game.seats),
+    playerIds: getRemainingPlayerIds(game.seats),
     dealerPlayerId: game.dealerPlayerId,
     rules: getCurrentRules(game),
   }),

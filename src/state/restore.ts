@@ -2,12 +2,12 @@ import { compact, groupBy } from 'es-toolkit/array';
 import { randomUUID } from 'expo-crypto';
 import { atom } from 'jotai';
 
-import { selectAllGameIds, selectGameCopies } from '@/database/game-lookup-queries';
+import { selectAllGameIds, selectCsvGames, selectGameCopies } from '@/database/game-lookup-queries';
 import { writePreference } from '@/database/preference-queries';
 import { readBeforeWrite } from '@/database/transaction';
 import { mapInBatches } from '@/domain/batching';
 import type { Game, GameId } from '@/domain/game';
-import { type GamePairing, pairGameCopies } from '@/domain/game-comparison';
+import { type GamePairing, matchCsvCopy, pairGameCopies } from '@/domain/game-comparison';
 import {
   assignRoundIds,
   type ConflictResolution,
@@ -47,15 +47,23 @@ export const planRestoreAtom = atom(
       matchProfiles(players, localPlayers),
       (player) => ({ id: player.id, createdAt: player.createdAt ?? createdAt }),
     );
-    const pairings = await mapInBatches(
-      Object.entries(groupBy(games, getOriginalGameId)),
+    const copiesByOriginalId = groupBy(games, getOriginalGameId);
+    const csvGames = selectCsvGames(get(databaseAtom)).filter(
+      (game) => !(getOriginalGameId(game) in copiesByOriginalId),
+    );
+    const pairingsById = await mapInBatches(
+      Object.entries(copiesByOriginalId),
       ([originalId, copies]) =>
         pairGameCopies(
           selectGameCopies(get(databaseAtom), originalId),
           copies.map((game) => applyResolvedProfiles(game, profiles)),
         ),
     );
-    return { createdAt, settings, newProfiles: profiles.newProfiles, pairings: pairings.flat() };
+    const pairings = await mapInBatches(pairingsById.flat(), ({ incomingGame, match }) => ({
+      incomingGame,
+      match: match ?? matchCsvCopy(csvGames, incomingGame),
+    }));
+    return { createdAt, settings, newProfiles: profiles.newProfiles, pairings };
   },
 );
 

@@ -2,7 +2,7 @@ import { zipSync } from 'fflate';
 import { atom } from 'jotai';
 
 import type { Game } from '@/domain/game';
-import { createPlayerLookup } from '@/domain/player-initials';
+import { createPlayerLookup } from '@/domain/player-lookup';
 import { createFailure, createSuccess, type Result } from '@/domain/result';
 import { encodeGameCsv } from '@/formats/csv-export';
 import { createFileName } from '@/formats/file-name';

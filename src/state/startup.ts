@@ -7,6 +7,7 @@ import { createFailure, createSuccess, type Result } from '@/domain/result';
 import type { Services } from '@/services/services';
 
 import { type AppStore, createAppStore } from './dependencies';
+import { entitlementAtom } from './entitlement';
 import { gameListAtom } from './game-list';
 import { playersAtom } from './players';
 import { settingsAtom } from './settings';
@@ -23,6 +24,7 @@ export async function startApp(services: Services): Promise<StartupResult> {
     }
     const store = createAppStore({ services, database: database.value });
     store.get(settingsAtom);
+    store.get(entitlementAtom);
     store.get(playersAtom);
     store.get(gameListAtom);
     return createSuccess(store);

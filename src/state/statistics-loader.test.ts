@@ -191,7 +191,7 @@ describe('overview', () => {
       activity: { gameCount: 0, roundCount: 0 },
       players: [],
       playerDetails: null,
-      tableDetails: {
+      overallDetails: {
         contractGroups: [],
         longestStreak: null,
         bestRound: null,
@@ -206,7 +206,7 @@ describe('overview', () => {
     async (playerId) => {
       const statistics = await queryStatistics({ playerId, includesDetails: false });
 
-      expect(statistics).toMatchObject({ playerDetails: null, tableDetails: null });
+      expect(statistics).toMatchObject({ playerDetails: null, overallDetails: null });
     },
   );
 });
@@ -332,7 +332,7 @@ describe('details of one player', () => {
 
 describe('details of all players', () => {
   test('contractGroups counts the contracts of every taker', async () => {
-    const { contractGroups } = (await queryStatistics()).tableDetails;
+    const { contractGroups } = (await queryStatistics()).overallDetails;
 
     expect(new Set(contractGroups)).toEqual(
       new Set([
@@ -352,7 +352,7 @@ describe('details of all players', () => {
     ['longestStreak', { playerId: 'camille', length: 2 }],
     ['longestGame', { gameId: 'evening', roundCount: 4 }],
   ])('%s', async (recordName, expectedRecord) => {
-    expect((await queryStatistics()).tableDetails[recordName]).toMatchObject(expectedRecord);
+    expect((await queryStatistics()).overallDetails[recordName]).toMatchObject(expectedRecord);
   });
 });
 
@@ -397,7 +397,7 @@ describe.each([
   });
 
   test('applies to the details of all players', async () => {
-    expect((await queryStatistics(options)).tableDetails).toMatchObject({
+    expect((await queryStatistics(options)).overallDetails).toMatchObject({
       contractGroups: [{ takenCount: 1 }, { takenCount: 1 }, { takenCount: 1 }],
       longestStreak: { length: 1 },
       bestRound: { roundId: 'evening-1' },

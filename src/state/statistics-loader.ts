@@ -21,10 +21,10 @@ import { yieldToEventLoop } from '@/domain/batching';
 import type { PlayerId } from '@/domain/player';
 import type {
   ActivityCounts,
+  OverallStatistics,
   PlayerOverview,
   PlayerStatistics,
   StatisticsFilter,
-  TableStatistics,
 } from '@/domain/statistics';
 
 interface StatisticsRequest {
@@ -39,7 +39,7 @@ export interface Statistics {
   /** Present for one player, with `includesDetails`. */
   playerDetails: PlayerStatistics | null;
   /** Present for all players, with `includesDetails`. */
-  tableDetails: TableStatistics | null;
+  overallDetails: OverallStatistics | null;
 }
 
 interface QueryRunner {
@@ -74,7 +74,10 @@ async function loadPlayerDetails({
   };
 }
 
-async function loadTableDetails({ selectRows, selectRow }: QueryRunner): Promise<TableStatistics> {
+async function loadOverallDetails({
+  selectRows,
+  selectRow,
+}: QueryRunner): Promise<OverallStatistics> {
   return {
     contractGroups: await selectRows(selectContractGroups),
     longestStreak: await selectRow(selectLongestStreak),
@@ -96,6 +99,6 @@ export async function loadStatistics(
     activity: (await runner.selectRow(selectActivityCounts)) ?? { gameCount: 0, roundCount: 0 },
     players: await runner.selectRows(selectPlayerOverviews),
     playerDetails: includesDetails && playerId !== null ? await loadPlayerDetails(runner) : null,
-    tableDetails: includesDetails && playerId === null ? await loadTableDetails(runner) : null,
+    overallDetails: includesDetails && playerId === null ? await loadOverallDetails(runner) : null,
   };
 }

@@ -5,7 +5,7 @@ import { atomWithLazy } from 'jotai/utils';
 import { type Period, resolveDateRange } from '@/domain/date-range';
 import { isFeatureLocked } from '@/domain/entitlement';
 import type { PlayerId } from '@/domain/player';
-import { createPlayerLookup, type GetPlayer } from '@/domain/player-initials';
+import { createPlayerLookup, type GetPlayer } from '@/domain/player-lookup';
 import { createActiveSeats } from '@/domain/seating';
 
 import { databaseAtom } from './dependencies';
@@ -14,7 +14,7 @@ import { lastGameWriteAtom } from './games';
 import { playerByIdAtom } from './players';
 import { loadStatistics, type Statistics } from './statistics-loader';
 
-export interface StatisticsSelection {
+interface StatisticsSelection {
   /** `null` selects all players. */
   playerId: PlayerId | null;
   period: Period;
@@ -45,7 +45,7 @@ export const statisticsSelectionAtom = atom(
   },
 );
 
-/** Carries its own profiles: the tab keeps it while hidden, when a profile can be merged away. */
+/** Carries its own profiles: the tab keeps it while hidden, when a merge can delete one. */
 export interface StatisticsReport extends Statistics {
   playerId: PlayerId | null;
   getPlayer: GetPlayer;

@@ -1,9 +1,10 @@
 import { colord, extend } from 'colord';
 import lchPlugin from 'colord/plugins/lch';
+import { mapValues, pick } from 'es-toolkit/object';
 
 import type { AccentName } from '@/domain/settings';
 
-import type { ColorScheme } from './palette';
+import { type ColorScheme, SCHEME_COLORS } from './palette';
 
 extend([lchPlugin]);
 
@@ -72,4 +73,29 @@ export function createAccentPalette(color: string, colorScheme: ColorScheme): Ac
 /** Player colours are lightened in the dark scheme, where a thin line of them is hard to see. */
 export function getPlayerLineColor(playerColor: string, colorScheme: ColorScheme): string {
   return colorScheme === 'dark' ? createTone(playerColor, 68, 48) : playerColor;
+}
+
+const TINTED_COLOR_NAMES = [
+  'background',
+  'surface',
+  'surfaceVariant',
+  'border',
+  'textMuted',
+  'snackbar',
+] as const;
+
+/** The dark scheme's neutral colours have a green tint, which follows the accent's hue. */
+export function createNeutralPalette(
+  color: string,
+  colorScheme: ColorScheme,
+): (typeof SCHEME_COLORS)[ColorScheme] {
+  const colors = SCHEME_COLORS[colorScheme];
+  if (colorScheme === 'light' || color === ACCENT_COLORS.green) {
+    return colors;
+  }
+  const tintedColors = mapValues(pick(colors, TINTED_COLOR_NAMES), (neutralColor) => {
+    const { l: lightness, c: chroma } = colord(neutralColor).toLch();
+    return createTone(color, lightness, chroma);
+  });
+  return { ...colors, ...tintedColors };
 }

@@ -1,8 +1,8 @@
 import { useTheme } from '@shopify/restyle';
 
-import { type AccentPalette, createAccentPalette } from './accent-palette';
+import { type AccentPalette, createAccentPalette, createNeutralPalette } from './accent-palette';
 import { FONT_FAMILIES } from './fonts';
-import { type ColorScheme, FIXED_COLORS, SCHEME_COLORS } from './palette';
+import { type ColorScheme, FIXED_COLORS, type SCHEME_COLORS } from './palette';
 
 const { serif, regular, semibold } = FONT_FAMILIES;
 
@@ -22,7 +22,7 @@ export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
 
 const TEXT_VARIANTS = {
-  defaults: { fontFamily: regular, fontSize: 16, color: 'text' },
+  defaults: { fontFamily: regular, fontSize: 16, color: 'text', includeFontPadding: false },
   display: { fontFamily: serif, fontSize: 34 },
   title: { fontFamily: serif, fontSize: 25 },
   score: { fontFamily: serif, fontSize: 20 },
@@ -50,7 +50,7 @@ export function createAppTheme(accentColor: string, colorScheme: ColorScheme): T
   return {
     colorScheme,
     colors: {
-      ...SCHEME_COLORS[colorScheme],
+      ...createNeutralPalette(accentColor, colorScheme),
       ...FIXED_COLORS,
       ...createAccentPalette(accentColor, colorScheme),
     },

@@ -1,7 +1,7 @@
 import { flushDraftsAtom, getDraftAtom, selectDraftTakerAtom } from '@/state/drafts';
 import { applyOwnershipAtom, entitlementAtom } from '@/state/entitlement';
 
-import { type AppSession, relaunchApp } from '../app-session';
+import { type AppSession, relaunchSession } from '../app-session';
 import { installFakeClock } from './deterministic-environment';
 import { launchScenarioApp } from './write-scenarios';
 
@@ -35,13 +35,13 @@ describe.each(STATEMENTS)('a draft flush whose $keyword fails', ({ statementNumb
   });
 
   test('keeps the previous draft in the database', async () => {
-    expect(getDraftTakerId(await relaunchApp(app))).toBe('hugo');
+    expect(getDraftTakerId(await relaunchSession(app))).toBe('hugo');
   });
 
   test('is retried by the next flush', async () => {
     app.store.set(flushDraftsAtom);
 
-    expect(getDraftTakerId(await relaunchApp(app))).toBe('ines');
+    expect(getDraftTakerId(await relaunchSession(app))).toBe('ines');
   });
 });
 
@@ -56,12 +56,12 @@ describe.each(STATEMENTS)('an entitlement write whose $keyword fails', ({ statem
   });
 
   test('keeps the previous entitlement in the database', async () => {
-    expect(isPremium(await relaunchApp(app))).toBe(false);
+    expect(isPremium(await relaunchSession(app))).toBe(false);
   });
 
   test('is retried by the next ownership update', async () => {
     app.store.set(applyOwnershipAtom, OWNERSHIP);
 
-    expect(isPremium(await relaunchApp(app))).toBe(true);
+    expect(isPremium(await relaunchSession(app))).toBe(true);
   });
 });

@@ -3,7 +3,7 @@ import { deleteGameAtom } from '@/state/game-actions';
 import { getGameAtom } from '@/state/games';
 import { saveRoundAtom } from '@/state/round-actions';
 
-import { type AppSession, launchApp, readAppState, relaunchApp } from '../app-session';
+import { type AppSession, launchApp, readAppState, relaunchSession } from '../app-session';
 import { buildDefaultRounds, buildGame, buildRound } from '../builders';
 import { createTestDatabase } from '../test-database';
 
@@ -39,7 +39,7 @@ test('the reopened database holds exactly the rounds saved before SQLITE_FULL', 
   const { app, savedRoundCount } = await saveRoundsUntilFailure();
   const stateInMemory = readAppState(app);
 
-  const relaunchedApp = await relaunchApp(app);
+  const relaunchedApp = await relaunchSession(app);
 
   expect(getRoundCount(relaunchedApp)).toBe(savedRoundCount);
   expect(readAppState(relaunchedApp)).toEqual(stateInMemory);
@@ -51,7 +51,7 @@ test('Save succeeds on the same connection once the file can grow', async () => 
 
   saveNextRound(app);
 
-  expect(getRoundCount(await relaunchApp(app))).toBe(savedRoundCount + 1);
+  expect(getRoundCount(await relaunchSession(app))).toBe(savedRoundCount + 1);
 });
 
 test('Save succeeds once the deletion of another game has freed pages', async () => {
@@ -60,5 +60,5 @@ test('Save succeeds once the deletion of another game has freed pages', async ()
 
   saveNextRound(app);
 
-  expect(getRoundCount(await relaunchApp(app))).toBe(savedRoundCount + 1);
+  expect(getRoundCount(await relaunchSession(app))).toBe(savedRoundCount + 1);
 });

@@ -19,8 +19,11 @@ export function assertGameInvariants(game: Game) {
       `A dead player must have no delta (roundId=${id})`,
     );
   }
-  assert(getActivePlayerIds(game.seats).includes(game.dealerPlayerId), 'The dealer must be active');
-  assert(isValidGame(game), 'A stored game must pass the validation of an import');
+  assert(
+    getActivePlayerIds(game.seats).includes(game.dealerPlayerId),
+    `dealerPlayerId=${game.dealerPlayerId} must be active (gameId=${game.id})`,
+  );
+  assert(isValidGame(game), `isValidGame must return true (gameId=${game.id})`);
   assert.deepEqual(game.rounds, scoreRounds(game));
 }
 

@@ -19,9 +19,20 @@ import { deleteGameAtom, updateGameAtom } from '@/state/game-actions';
 import { playersAtom } from '@/state/players';
 import { deleteRoundAtom, saveRoundAtom } from '@/state/round-actions';
 
+import {
+  generateContractRound,
+  generatePassedRound,
+  generatePenaltyRound,
+  generateRules,
+} from '../random-inputs';
 import { assertEqualScores, assertOnlyActivePlayersScoredLastRound } from './game-invariants';
 import type { ModelAction, ModelContext } from './model-action';
-import { generatePenalty, generateRound, generateRules } from './random-inputs';
+
+/** All-passed rounds are frequent, so that Pousse multipliers stack. */
+const generateRound: typeof generateContractRound = (random, lineup) =>
+  random.nextBoolean(30)
+    ? generatePassedRound(random, lineup)
+    : generateContractRound(random, lineup);
 
 const pickSeatedPlayerId = ({ random, game }: ModelContext) => random.pickItem(game.seats).playerId;
 const pickSeatIndex = ({ random, game }: ModelContext) =>
@@ -82,7 +93,7 @@ function createScoreNeutralAction(applyTransition: (context: ModelContext) => Ga
 /** The actions that write `context.game` only. */
 export const GAME_ACTIONS: Record<string, ModelAction> = {
   saveRound: createAppendAction(16, generateRound),
-  savePenalty: createAppendAction(2, generatePenalty),
+  savePenalty: createAppendAction(2, generatePenaltyRound),
   editRound: createCorrectionAction('edit'),
   insertRound: createCorrectionAction('insert'),
   deleteRound: {

@@ -9,9 +9,9 @@ import {
 import { playersAtom } from '@/state/players';
 import { updateSettingsAtom } from '@/state/settings';
 
+import { generateRules } from '../random-inputs';
 import { assertEqualScores } from './game-invariants';
 import type { ModelAction } from './model-action';
-import { generateRules } from './random-inputs';
 
 /** The actions that create games, or write profiles or settings. */
 export const LIBRARY_ACTIONS: Record<string, ModelAction> = {

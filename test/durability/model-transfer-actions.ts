@@ -1,6 +1,6 @@
 import { CONFLICT_RESOLUTIONS, resolveImportAction } from '@/domain/game-import';
 import type { GameTransfer } from '@/domain/game-transfer';
-import { createPlayerLookup } from '@/domain/player-initials';
+import { createPlayerLookup } from '@/domain/player-lookup';
 import { unwrapResult } from '@/domain/result';
 import { decodeGameCode, encodeGameCode } from '@/formats/game-code';
 import { decodeImportFile } from '@/formats/import-file';

@@ -12,7 +12,7 @@ import { databaseAtom } from '@/state/dependencies';
 import { restoreGameSnapshotAtom } from '@/state/game-actions';
 import { getGameAtom } from '@/state/games';
 
-import { type AppSession, launchApp, readAppState, relaunchApp } from '../app-session';
+import { type AppSession, launchApp, readAppState, relaunchSession } from '../app-session';
 import { createTestDatabase } from '../test-database';
 import { installFakeClock, seedUuids } from './deterministic-environment';
 import { assertGameInvariants } from './game-invariants';
@@ -135,7 +135,7 @@ function undoAndVerify(model: Model, previousGame: Game) {
 
 async function relaunchAndVerify(model: Model) {
   const previousState = readAppState(model.app);
-  model.app = await relaunchApp(model.app);
+  model.app = await relaunchSession(model.app);
   assert.deepEqual(readAppState(model.app), previousState);
   assertStoredGamesAreExpected(model);
 }

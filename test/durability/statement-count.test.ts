@@ -27,14 +27,14 @@ describe.each([
     return database.executedStatements.slice(startIndex);
   }
 
-  test('a launch runs 8 statements', async () => {
+  test('a launch runs 9 statements', async () => {
     const { database } = await launchApp(await createTestDatabase({ games }));
 
-    expect(database.executedStatements).toHaveLength(8);
+    expect(database.executedStatements).toHaveLength(9);
   });
 
-  test('saving a 4-player round runs 9 statements', async () => {
-    expect(await listSaveStatements({ mode: 'append' })).toHaveLength(9);
+  test('saving a 4-player round runs 10 statements', async () => {
+    expect(await listSaveStatements({ mode: 'append' })).toHaveLength(10);
   });
 
   test.each(['edit', 'insert'] as const)('an %s at round 1 runs 9 statements', async (mode) => {

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit/math';
 
 import { unwrapResult } from '@/domain/result';
 
-import { type AppSession, readAppState, relaunchApp } from '../app-session';
+import { type AppSession, readAppState, relaunchSession } from '../app-session';
 import { installFakeClock, seedUuids } from './deterministic-environment';
 import { launchScenarioApp, WRITE_SCENARIOS } from './write-scenarios';
 
@@ -65,6 +65,6 @@ describe.each(Object.keys(WRITE_SCENARIOS))('%s', (scenarioName) => {
 
     expect(await runWrite()).toMatchObject({ ok: true });
     expect(readAppState(app)).toEqual(expectedFinalState);
-    expect(readAppState(await relaunchApp(app))).toEqual(expectedFinalState);
+    expect(readAppState(await relaunchSession(app))).toEqual(expectedFinalState);
   });
 });

@@ -13,7 +13,7 @@ import { playersAtom } from '@/state/players';
 import { saveRoundAtom } from '@/state/round-actions';
 import { settingsAtom } from '@/state/settings';
 
-import { type AppSession, launchApp, relaunchApp } from '../app-session';
+import { type AppSession, launchApp, relaunchSession } from '../app-session';
 import { buildRound, buildRules } from '../builders';
 import { openTestDatabase } from '../test-database';
 
@@ -120,7 +120,7 @@ test('the game in progress accepts a new round', async () => {
 
   app.store.set(saveRoundAtom, game, { mode: 'append' }, buildRound({}, getNextLineup(game)));
 
-  app = await relaunchApp(app);
+  app = await relaunchSession(app);
   expect(getGame('house-rules').rounds[4].deltas).toEqual({
     ines: 120,
     leo: -40,

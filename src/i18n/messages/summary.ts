@@ -70,7 +70,7 @@ export const summary = defineMessages({
     highlights: {
       title: 'Temps forts',
       bestRound: 'Plus gros gain',
-      worstRound: 'Plus lourde chute',
+      worstRound: 'Plus grosse perte',
       mostContracts: 'Le plus de prises',
       longestLead: 'Le plus de donnes en tête',
     },

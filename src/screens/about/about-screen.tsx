@@ -10,8 +10,9 @@ import { RowGroup } from '@/components/card';
 import { ButtonRow, ListRow } from '@/components/list-row';
 import { OudlerFan } from '@/components/oudler-fan';
 import { Box, Text } from '@/components/primitives';
-import { Screen, ScrollContent } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
+import { ScrollContent } from '@/components/scroll-content';
 import { Section } from '@/components/section';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
 
@@ -23,7 +24,7 @@ const STORAGE_LOCATIONS = [
 
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation();
-  const { pushRoute } = useScreenNavigation();
+  const { navigateToRoute } = useScreenNavigation();
   return (
     <Screen>
       <ScreenHeader title={t('settings.about.title')} />
@@ -52,7 +53,7 @@ export function AboutScreen(): ReactElement {
           <ButtonRow
             title={t('settings.about.licenses')}
             icon={Scale}
-            onPress={() => pushRoute('/licenses')}
+            onPress={() => navigateToRoute('/licenses')}
           />
         </RowGroup>
       </ScrollContent>

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Divider } from '@/components/card';
 import { Text } from '@/components/primitives';
-import { Screen, ScrollContent } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
+import { ScrollContent } from '@/components/scroll-content';
 import { Section } from '@/components/section';
 
 import licenses from './licenses.json';

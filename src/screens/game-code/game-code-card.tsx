@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import QRCode from 'react-native-qrcode-svg';
 
 import { Avatar } from '@/components/avatar';
-import { useContentWidth } from '@/components/font-fitting';
 import { Box, Text } from '@/components/primitives';
 import { TitleBlock } from '@/components/title-block';
+import { useContentWidth } from '@/components/use-content-width';
 import type { Game } from '@/domain/game';
-import type { GetPlayer } from '@/domain/player-initials';
+import type { GetPlayer } from '@/domain/player-lookup';
 import { getActivePlayerIds } from '@/domain/seating';
 import { describeGameSize } from '@/i18n/descriptions';
 import { useFormatters } from '@/i18n/formatters';

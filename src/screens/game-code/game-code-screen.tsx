@@ -8,9 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
+import { Footer } from '@/components/footer';
 import { Box } from '@/components/primitives';
-import { Footer, Screen, ScrollContent } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
+import { ScrollContent } from '@/components/scroll-content';
 import { getErrorMessage } from '@/i18n/error-message';
 import { encodeGameCode, shareImageAtom } from '@/state/sharing';
 

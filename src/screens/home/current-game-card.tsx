@@ -9,7 +9,7 @@ import { Button } from '@/components/button';
 import { FeltBackground } from '@/components/felt-background';
 import { IconButton } from '@/components/icon-button';
 import { OudlerFan } from '@/components/oudler-fan';
-import { Box, FITTED_TEXT_PROPS, Text } from '@/components/primitives';
+import { Box, getFittedNameProps, Text } from '@/components/primitives';
 import { ScoreText } from '@/components/score-text';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
 import { useFormatters } from '@/i18n/formatters';
@@ -21,7 +21,7 @@ const MAX_COLUMN_COUNT = 5;
 export function CurrentGameCard({ game, onOpenMenu }: GameItemProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatGameName } = useFormatters();
-  const { pushRoute } = useScreenNavigation();
+  const { navigateToRoute } = useScreenNavigation();
   const name = formatGameName(game);
   const time = formatDate(game.createdAt, 'time');
   const status = `${t('common.gameStatus.inProgress')} · ${t('common.roundCount', { count: game.roundCount })}`;
@@ -74,7 +74,12 @@ export function CurrentGameCard({ game, onOpenMenu }: GameItemProps): ReactEleme
               isLeader={player.isLeader}
               isOnFelt
             />
-            <Text variant="caption" color="onHeaderMuted" marginTop="xs" {...FITTED_TEXT_PROPS}>
+            <Text
+              variant="caption"
+              color="onHeaderMuted"
+              marginTop="xs"
+              {...getFittedNameProps(player.name)}
+            >
               {player.name}
             </Text>
             <ScoreText
@@ -91,7 +96,7 @@ export function CurrentGameCard({ game, onOpenMenu }: GameItemProps): ReactEleme
           icon={Play}
           variant="highlight"
           flexGrow={1}
-          onPress={() => pushRoute(`/game/${game.id}`)}
+          onPress={() => navigateToRoute(`/game/${game.id}`)}
         />
         <IconButton
           icon={Ellipsis}

@@ -8,7 +8,7 @@ import { FlatList } from 'react-native';
 import { RowGroupCell } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
 import { Box } from '@/components/primitives';
-import { SCREEN_CONTENT_STYLE } from '@/components/screen';
+import { SCREEN_CONTENT_STYLE } from '@/components/scroll-content';
 import { Section } from '@/components/section';
 import { capitalizeFirstLetter, useFormatters } from '@/i18n/formatters';
 import { type GameOverview, loadNextGamePageAtom } from '@/state/game-list';

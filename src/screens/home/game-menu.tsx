@@ -21,7 +21,7 @@ export function GameMenu({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatGameName } = useFormatters();
-  const { pushRoute } = useScreenNavigation();
+  const { navigateToRoute } = useScreenNavigation();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   if (isConfirmingDeletion) {
     return <DeleteGameSheet game={game} onClose={onClose} />;
@@ -35,12 +35,12 @@ export function GameMenu({
         {
           title: t(isFinished ? 'home.open' : 'home.resume'),
           icon: isFinished ? Table : Play,
-          onPress: () => pushRoute(`/game/${game.id}`),
+          onPress: () => navigateToRoute(`/game/${game.id}`),
         },
         {
           title: t('scoreboard.summary'),
           icon: Trophy,
-          onPress: () => pushRoute(`/game/${game.id}/summary`),
+          onPress: () => navigateToRoute(`/game/${game.id}/summary`),
         },
         {
           title: t('home.deleteGame'),

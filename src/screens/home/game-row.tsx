@@ -22,7 +22,7 @@ export interface GameItemProps {
 export function GameRow({ game, onOpenMenu }: GameItemProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatGameName } = useFormatters();
-  const { pushRoute } = useScreenNavigation();
+  const { navigateToRoute } = useScreenNavigation();
   const isFinished = game.status === 'finished';
   const leaders = game.players.filter(({ isLeader }) => isLeader);
   const leaderTotal = leaders[0] && formatScore(leaders[0].total);
@@ -40,7 +40,7 @@ export function GameRow({ game, onOpenMenu }: GameItemProps): ReactElement {
     <Box flexDirection="row" alignItems="center" paddingRight="xs">
       <Touchable
         aria-label={accessibilityLabel}
-        onPress={() => pushRoute(`/game/${game.id}`)}
+        onPress={() => navigateToRoute(`/game/${game.id}`)}
         onLongPress={() => onOpenMenu(game)}
         style={styles.content}
       >

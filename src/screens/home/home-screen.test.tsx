@@ -147,7 +147,7 @@ describe('search', () => {
     expect(getListedGameNames()).toEqual(['Été à Sète']);
   });
 
-  test('"%" is no wildcard and finds no game', async () => {
+  test('"%" is matched literally and finds no game', async () => {
     await renderApp({ games });
 
     await searchGames('%');

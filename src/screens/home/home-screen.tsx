@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
-import { Footer, Screen, ScrollContent } from '@/components/screen';
+import { Footer } from '@/components/footer';
+import { Screen } from '@/components/screen';
 import { TabHeader } from '@/components/screen-header';
+import { ScrollContent } from '@/components/scroll-content';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
 import { gameListAtom } from '@/state/game-list';
 
@@ -21,12 +23,12 @@ function DeletedGameSnackbar(): ReactElement | null {
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const { pushRoute } = useScreenNavigation();
+  const { navigateToRoute } = useScreenNavigation();
   const { games, isFiltered } = useFocusedAtomValue(gameListAtom);
   const hasGames = games.length > 0 || isFiltered;
-  const openImport = (): void => pushRoute('/import');
+  const openImport = (): void => navigateToRoute('/import');
   const newGameButton = (
-    <Button label={t('home.newGame')} icon={Plus} onPress={() => pushRoute('/new-game')} />
+    <Button label={t('home.newGame')} icon={Plus} onPress={() => navigateToRoute('/new-game')} />
   );
   return (
     <Screen>

@@ -24,14 +24,14 @@ export function JoinPlayerSection({
   const { t } = useTranslation();
   const getPlayer = usePlayerLookup(game.seats);
   const [isCreating, setIsCreating] = useState(false);
-  const [newcomer, setNewcomer] = useState<Player | null>(null);
+  const [playerToAdd, setPlayerToAdd] = useState<Player | null>(null);
 
-  const pickNewcomer = (player: Player): void => {
+  const pickPlayerToAdd = (player: Player): void => {
     setIsCreating(false);
     // A refusal does not depend on seatIndex, so it is reported before the seat is asked for.
     const transition = addPlayer(game, player.id, 0);
     if (transition.ok) {
-      setNewcomer(player);
+      setPlayerToAdd(player);
     } else {
       onTransition(transition);
     }
@@ -41,21 +41,21 @@ export function JoinPlayerSection({
     <Section title={t('players.add')}>
       <PlayerPicker
         excludedPlayerIds={getSeatedPlayerIds(game.seats)}
-        onPick={pickNewcomer}
+        onPick={pickPlayerToAdd}
         onNewPlayer={() => setIsCreating(true)}
       />
       {isCreating && (
-        <NewPlayerSheet onCreated={pickNewcomer} onClose={() => setIsCreating(false)} />
+        <NewPlayerSheet onCreated={pickPlayerToAdd} onClose={() => setIsCreating(false)} />
       )}
-      {newcomer && (
+      {playerToAdd && (
         <MenuSheet
-          title={t('seating.seatChoiceTitle', { name: newcomer.name })}
-          onClose={() => setNewcomer(null)}
+          title={t('seating.seatChoiceTitle', { name: playerToAdd.name })}
+          onClose={() => setPlayerToAdd(null)}
           items={game.seats.map(({ playerId, state }, seatIndex) => ({
             title: t('seating.afterPlayer', { name: getPlayer(playerId).name }),
             leading: <Avatar player={getPlayer(playerId)} />,
             isHidden: state === 'removed',
-            onPress: () => onTransition(addPlayer(game, newcomer.id, seatIndex + 1)),
+            onPress: () => onTransition(addPlayer(game, playerToAdd.id, seatIndex + 1)),
           }))}
         />
       )}

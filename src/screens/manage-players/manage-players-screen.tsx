@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
-import { Footer, Screen } from '@/components/screen';
+import { Footer } from '@/components/footer';
+import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { useToast } from '@/components/toast';
 import { useDiscardGuard } from '@/components/use-discard-guard';

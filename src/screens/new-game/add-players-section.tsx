@@ -10,7 +10,7 @@ import { Section } from '@/components/section';
 import { MAX_ACTIVE_PLAYER_COUNT } from '@/domain/limits';
 import type { Player } from '@/domain/player';
 import { joinNames } from '@/i18n/formatters';
-import { lastTablePlayersAtom } from '@/state/game-list';
+import { latestGamePlayersAtom } from '@/state/game-list';
 import { gameSetupAtom } from '@/state/game-setup';
 
 import { NewPlayerSheet } from '../shared/new-player-sheet';
@@ -19,7 +19,7 @@ import { PlayerPicker } from '../shared/player-picker';
 export function AddPlayersSection({ seatedPlayers }: { seatedPlayers: Player[] }): ReactElement {
   const { t } = useTranslation();
   const updateSetup = useSetAtom(gameSetupAtom);
-  const lastTablePlayers = useAtomValue(lastTablePlayersAtom);
+  const latestGamePlayers = useAtomValue(latestGamePlayersAtom);
   const [isCreating, setIsCreating] = useState(false);
   const seatedPlayerIds = seatedPlayers.map(({ id }) => id);
 
@@ -40,13 +40,13 @@ export function AddPlayersSection({ seatedPlayers }: { seatedPlayers: Player[] }
   }
   return (
     <>
-      {seatedPlayers.length === 0 && lastTablePlayers.length > 0 && (
+      {seatedPlayers.length === 0 && latestGamePlayers.length > 0 && (
         <RowGroup>
           <ButtonRow
             title={t('seating.lastTable')}
-            subtitle={joinNames(lastTablePlayers)}
+            subtitle={joinNames(latestGamePlayers)}
             icon={Repeat}
-            onPress={() => updateSetup({ playerIds: lastTablePlayers.map(({ id }) => id) })}
+            onPress={() => updateSetup({ playerIds: latestGamePlayers.map(({ id }) => id) })}
           />
         </RowGroup>
       )}

@@ -17,7 +17,7 @@ import { GameDetailsSheet } from '../shared/game-details-sheet';
 
 export function GameOptions(): ReactElement {
   const { t } = useTranslation();
-  const { pushRoute } = useScreenNavigation();
+  const { navigateToRoute } = useScreenNavigation();
   const [setup, updateSetup] = useAtom(gameSetupAtom);
   const [isEditingDetails, setIsEditingDetails] = useState(false);
   const { title, endCondition } = setup;
@@ -39,7 +39,7 @@ export function GameOptions(): ReactElement {
           title={t('rules.title')}
           icon={ScrollText}
           value={t(isEqual(setup.rules, DEFAULT_RULE_SET) ? 'rules.official' : 'rules.custom')}
-          onPress={() => pushRoute('/new-game/rules')}
+          onPress={() => navigateToRoute('/new-game/rules')}
         />
         <ButtonRow
           title={t('seating.details.title')}

@@ -7,9 +7,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
+import { Footer } from '@/components/footer';
 import type { MenuItem } from '@/components/menu-sheet';
 import { Box, Text } from '@/components/primitives';
-import { Footer, Screen } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { useToast } from '@/components/toast';
 import { useScreenNavigation } from '@/components/use-screen-navigation';

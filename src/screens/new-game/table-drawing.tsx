@@ -42,7 +42,11 @@ function getRimPosition(turnRatio: number): { left: number; top: number } {
   };
 }
 
-function describeTable(t: TFunction, playerCount: number, maxDealtPlayerCount: number): string {
+function describePlayerCount(
+  t: TFunction,
+  playerCount: number,
+  maxDealtPlayerCount: number,
+): string {
   if (playerCount < MIN_ACTIVE_PLAYER_COUNT) {
     return t('seating.missingPlayers', { count: MIN_ACTIVE_PLAYER_COUNT - playerCount });
   }
@@ -82,7 +86,7 @@ export function TableDrawing({
               : t('common.playerCount', { count: players.length })}
           </Text>
           <Text variant="caption" color="onHeaderMuted" {...FITTED_TEXT_PROPS}>
-            {describeTable(t, players.length, maxDealtPlayerCount)}
+            {describePlayerCount(t, players.length, maxDealtPlayerCount)}
           </Text>
         </Box>
         {players.map((player, seatIndex) => (

@@ -19,11 +19,11 @@ interface PlayerRowProps {
 
 export function PlayerRow({ player, gameCount, onOpenMenu }: PlayerRowProps): ReactElement {
   const { t } = useTranslation();
-  const { pushRoute } = useScreenNavigation();
+  const { navigateToRoute } = useScreenNavigation();
   const updateStatisticsSelection = useSetAtom(statisticsSelectionAtom);
   const openStatistics = (): void => {
     updateStatisticsSelection({ ...DEFAULT_STATISTICS_SELECTION, playerId: player.id });
-    pushRoute('/stats');
+    navigateToRoute('/stats');
   };
   return (
     <Box flexDirection="row" alignItems="center" paddingRight="xs" paddingVertical="xxs">

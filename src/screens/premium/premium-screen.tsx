@@ -7,11 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { RowGroup } from '@/components/card';
+import { FeltHeader } from '@/components/felt-header';
 import { ListRow } from '@/components/list-row';
 import { OudlerFan } from '@/components/oudler-fan';
 import { Box, Text } from '@/components/primitives';
-import { FeltHeader, Screen, ScrollContent } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
+import { ScrollContent } from '@/components/scroll-content';
 
 import { PurchaseFooter } from './purchase-footer';
 

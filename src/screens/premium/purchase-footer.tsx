@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
-import { Footer } from '@/components/screen';
+import { Footer } from '@/components/footer';
 import { useToast } from '@/components/toast';
 import { useExclusiveTask } from '@/components/use-exclusive-task';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
@@ -19,19 +19,19 @@ export function PurchaseFooter(): ReactElement {
   const { t } = useTranslation();
   const { goBack } = useScreenNavigation();
   const { showSuccess } = useToast();
-  const store = useAtomValue(servicesAtom).purchase;
+  const purchaseService = useAtomValue(servicesAtom).purchase;
   const { premium } = useAtomValue(entitlementAtom);
   const { runningTaskName, runTask } = useExclusiveTask<'purchase' | 'restore'>();
   const [product, setProduct] = useState<StoreResult<Product> | null>(null);
   const [lastOutcome, setLastOutcome] = useState<StoreResult<StoreOutcome> | null>(null);
 
   useEffect(() => {
-    void store.fetchProduct().then(setProduct);
-  }, [store]);
+    void purchaseService.fetchProduct().then(setProduct);
+  }, [purchaseService]);
 
   const sendRequest = (requestName: 'purchase' | 'restore'): void =>
     runTask(requestName, async () => {
-      const outcome = await store[requestName]();
+      const outcome = await purchaseService[requestName]();
       setLastOutcome(outcome);
       if (outcome.ok && outcome.value === 'owned') {
         showSuccess('premium.outcomes.owned');

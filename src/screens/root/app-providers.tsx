@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { BackButtonContext } from '@/components/use-back-handler';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import type { Services } from '@/services/services';
 import { effectiveThemeAtom } from '@/state/entitlement';
@@ -26,7 +27,9 @@ function StartedApp({ services, children }: AppProvidersProps): ReactElement {
   return (
     <AppearanceProvider settings={{ ...settings, theme }} appearance={services.appearance}>
       <GestureHandlerRootView>
-        <KeyboardProvider>{children}</KeyboardProvider>
+        <KeyboardProvider preload={false}>
+          <BackButtonContext value={services.backButton}>{children}</BackButtonContext>
+        </KeyboardProvider>
       </GestureHandlerRootView>
     </AppearanceProvider>
   );

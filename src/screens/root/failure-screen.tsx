@@ -13,7 +13,7 @@ import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Text } from '@/components/primitives';
-import { ScrollContent } from '@/components/screen';
+import { ScrollContent } from '@/components/scroll-content';
 import { useExclusiveTask } from '@/components/use-exclusive-task';
 import { getResultError } from '@/domain/result';
 import type { DisplayableError } from '@/i18n/error-message';

@@ -15,6 +15,9 @@ import { useAppTheme } from '@/theme/theme';
 
 import { useAppLifecycle } from './use-app-lifecycle';
 
+// iOS 26 enables a back swipe from anywhere by default, which would interrupt a drag on a chart.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 /** These open other screens, so they stay in the stack: iOS would stack modal upon modal. */
 const BOTTOM_SLIDE_ROUTES = ['new-game/index', 'game/[gameId]/players', 'premium', 'import'];
 
@@ -49,7 +52,7 @@ export function RootLayout(): ReactElement {
   useAppLifecycle();
   return (
     <ThemeProvider value={{ ...baseTheme, colors: navigationColors }}>
-      <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+      <Stack screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="game/[gameId]/round" options={ROUND_ENTRY_OPTIONS} />
         {BOTTOM_SLIDE_ROUTES.map((name) => (

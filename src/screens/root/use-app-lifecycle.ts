@@ -9,24 +9,24 @@ import { refreshCurrentDayAtom } from '@/state/statistics';
 
 /** Refreshes the entitlement at launch and on foreground, and stores drafts on background. */
 export function useAppLifecycle(): void {
-  const store = useAtomValue(servicesAtom).purchase;
+  const purchaseService = useAtomValue(servicesAtom).purchase;
   const applyOwnership = useSetAtom(applyOwnershipAtom);
   const refreshCurrentDay = useSetAtom(refreshCurrentDayAtom);
   const flushDrafts = useSetAtom(flushDraftsAtom);
 
-  useEffect(() => store.subscribe(applyOwnership), [store, applyOwnership]);
+  useEffect(() => purchaseService.subscribe(applyOwnership), [purchaseService, applyOwnership]);
 
   useEffect(() => {
-    void store.refreshOwnership();
+    void purchaseService.refreshOwnership();
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') {
         refreshCurrentDay();
-        void store.refreshOwnership();
+        void purchaseService.refreshOwnership();
       } else {
         // The system can kill a background process before the debounce timer fires.
         flushDrafts();
       }
     });
     return () => subscription.remove();
-  }, [store, flushDrafts, refreshCurrentDay]);
+  }, [purchaseService, flushDrafts, refreshCurrentDay]);
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionGrid } from '@/components/option-group';
-import type { GetPlayer } from '@/domain/player-initials';
+import type { GetPlayer } from '@/domain/player-lookup';
 import { allowsMisere, type Bonuses, listPoignees } from '@/domain/round';
 import type { RuleSet } from '@/domain/rule-set';
 import { joinNames, NO_VALUE } from '@/i18n/formatters';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Divider } from '@/components/card';
 import { Box, TABULAR_STYLE, Text } from '@/components/primitives';
-import type { GetPlayer } from '@/domain/player-initials';
+import type { GetPlayer } from '@/domain/player-lookup';
 import type { RuleSet } from '@/domain/rule-set';
 import { useFormatters } from '@/i18n/formatters';
 
@@ -35,6 +35,7 @@ export function BreakdownCard({ preview, rules, getPlayer }: BreakdownCardProps)
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { round, breakdown, pousseMultiplier } = preview;
+  const isPaidByAttack = breakdown.signedScore < 0;
   const taker = getPlayer(round.takerId).name;
   return (
     <Card>
@@ -47,7 +48,7 @@ export function BreakdownCard({ preview, rules, getPlayer }: BreakdownCardProps)
           <Box flex={1}>
             <Text variant="bodyStrong">
               {t(
-                breakdown.signedScore < 0
+                isPaidByAttack
                   ? 'roundEntry.breakdown.defenderReceives'
                   : 'roundEntry.breakdown.defenderPays',
               )}
@@ -59,11 +60,11 @@ export function BreakdownCard({ preview, rules, getPlayer }: BreakdownCardProps)
         </Box>
         <Text variant="caption">
           {round.partnerId
-            ? t('roundEntry.breakdown.partnerShares', {
+            ? t(`roundEntry.breakdown.${isPaidByAttack ? 'partnerPays' : 'partnerShares'}`, {
                 taker,
                 partner: getPlayer(round.partnerId).name,
               })
-            : t('roundEntry.breakdown.takerShares', {
+            : t(`roundEntry.breakdown.${isPaidByAttack ? 'takerPays' : 'takerShares'}`, {
                 taker,
                 shareCount: round.dealtPlayerIds.length - 1,
               })}

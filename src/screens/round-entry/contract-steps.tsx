@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { GetPlayer } from '@/domain/player-initials';
+import type { GetPlayer } from '@/domain/player-lookup';
 import { hasPartnerStep, type Lineup } from '@/domain/round';
 import type { DraftContext, RoundDraft } from '@/domain/round-draft';
 

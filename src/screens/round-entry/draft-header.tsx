@@ -1,18 +1,15 @@
-import { compact } from 'es-toolkit/array';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { playSelectionHaptic } from '@/components/haptics';
-import { Icon } from '@/components/icon';
 import { Box, FITTED_TEXT_PROPS, Text } from '@/components/primitives';
 import { ScreenHeader } from '@/components/screen-header';
 import { Touchable } from '@/components/touchable';
 import type { Lineup, RoundId } from '@/domain/round';
-import { describeDeadPlayers } from '@/i18n/descriptions';
-import { MIN_TOUCH_SIZE } from '@/theme/theme';
+import { describeLineup } from '@/i18n/descriptions';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/theme';
 
 import { LineupSheet } from './lineup-sheet';
 import type { RoundEntry, UpdateDraft } from './round-entry';
@@ -38,12 +35,8 @@ export function DraftHeader({
   const { t } = useTranslation();
   const [isCorrectingLineup, setIsCorrectingLineup] = useState(false);
   const title = t('common.roundNumber', { roundNumber: entry.roundIndex + 1 });
-  const deadPlayersText = describeDeadPlayers(t, lineup.deadPlayerIds, entry.getPlayer);
-  const lineupText = compact([
-    t('tarot.dealerDeals', { name: entry.getPlayer(lineup.dealerPlayerId).name }),
-    deadPlayersText,
-  ]).join(' · ');
-  const needsShortLabel = deadPlayersText !== null || entry.target.mode === 'edit';
+  const lineupText = describeLineup(t, lineup, entry.getPlayer);
+  const needsShortLabel = lineup.deadPlayerIds.length > 0 || entry.target.mode === 'edit';
 
   const togglePassed = (): void => {
     playSelectionHaptic();
@@ -63,18 +56,12 @@ export function DraftHeader({
           <Text variant="heading" {...FITTED_TEXT_PROPS}>
             {title}
           </Text>
-          <Box flexDirection="row" alignItems="center">
-            <Text
-              color="accent"
-              fontSize={12}
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.4}
-              style={styles.lineupText}
-            >
-              {lineupText}
-            </Text>
-            <Icon icon={ChevronRight} color="accent" size={14} />
-          </Box>
+          <Text
+            color="accent"
+            fontSize={12}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >{`${lineupText}\u00A0›`}</Text>
         </Touchable>
       }
     >
@@ -105,6 +92,5 @@ export function DraftHeader({
 }
 
 const styles = StyleSheet.create({
-  titleButton: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  lineupText: { flexShrink: 1 },
+  titleButton: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: SPACING.xs },
 });

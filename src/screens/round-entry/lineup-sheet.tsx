@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit/array';
+import { difference, intersection, xor } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +9,11 @@ import { createPlayerOption, OptionGrid, OptionGroup } from '@/components/option
 import { Text } from '@/components/primitives';
 import { Section } from '@/components/section';
 import { Sheet } from '@/components/sheet';
+import { getCurrentRules } from '@/domain/game';
 import { getOrderedParticipantIds } from '@/domain/game-rounds';
 import type { PlayerId } from '@/domain/player';
-import { hasValidDealtPlayerCount, type Lineup } from '@/domain/round';
-import { createLineup, splitParticipants } from '@/domain/seating';
+import { getParticipantIds, hasValidDealtPlayerCount, type Lineup } from '@/domain/round';
+import { createLineup, getSeatedPlayerIds, splitParticipants } from '@/domain/seating';
 
 import type { RoundEntry } from './round-entry';
 
@@ -31,13 +32,15 @@ export function LineupSheet({
 }: LineupSheetProps): ReactElement {
   const { t } = useTranslation();
   const [lineup, setLineup] = useState(initialLineup);
-  const participantIds = getOrderedParticipantIds(entry.game, initialLineup);
+  const participantIds = getOrderedParticipantIds(entry.game, lineup);
+  const seatedPlayerIds = getSeatedPlayerIds(entry.game.seats);
+  const absentPlayerIds = difference(seatedPlayerIds, getParticipantIds(initialLineup));
   const options = participantIds.map(entry.getPlayer).map(createPlayerOption);
   const isValid = hasValidDealtPlayerCount(lineup);
   const hasChanges = !isEqual(lineup, initialLineup);
 
   const selectDealer = (dealerPlayerId: PlayerId): void =>
-    setLineup(createLineup(participantIds, dealerPlayerId, initialLineup.dealtPlayerIds.length));
+    setLineup(createLineup(participantIds, dealerPlayerId, lineup.dealtPlayerIds.length));
   const toggleDeadPlayer = (playerId: PlayerId): void =>
     setLineup(
       splitParticipants(
@@ -46,6 +49,17 @@ export function LineupSheet({
         xor(lineup.deadPlayerIds, [playerId]),
       ),
     );
+  const toggleParticipant = (playerId: PlayerId): void => {
+    const newParticipantIds = intersection(seatedPlayerIds, xor(participantIds, [playerId]));
+    const { dealerPlayerId } = playerId === lineup.dealerPlayerId ? initialLineup : lineup;
+    setLineup(
+      createLineup(
+        newParticipantIds,
+        dealerPlayerId,
+        getCurrentRules(entry.game).maxDealtPlayerCount,
+      ),
+    );
+  };
   const applyLineup = (): void => {
     if (hasChanges) {
       onChange(lineup);
@@ -60,6 +74,17 @@ export function LineupSheet({
       onClose={onClose}
       footer={<Button label={t('seating.apply')} isDisabled={!isValid} onPress={applyLineup} />}
     >
+      {absentPlayerIds.length > 0 && (
+        <Section title={t('roundEntry.lineup.absent')} isDense>
+          <OptionGrid
+            label={t('roundEntry.lineup.absent')}
+            role="checkbox"
+            options={absentPlayerIds.map(entry.getPlayer).map(createPlayerOption)}
+            selectedValues={participantIds}
+            onPress={toggleParticipant}
+          />
+        </Section>
+      )}
       <OptionGroup
         label={t('tarot.dealer')}
         options={options}

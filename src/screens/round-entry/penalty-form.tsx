@@ -1,11 +1,15 @@
+import Layers from 'lucide-react-native/icons/layers';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RowGroup } from '@/components/card';
 import { Keypad } from '@/components/keypad';
+import { ButtonRow } from '@/components/list-row';
 import { createPlayerOption, OptionGroup } from '@/components/option-group';
 import { Box, Text } from '@/components/primitives';
-import { Screen, ScrollContent } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
+import { ScrollContent } from '@/components/scroll-content';
 import { getCurrentRules, getNextLineup } from '@/domain/game';
 import { applyKeypadKey, createKeypadValue, parseKeypadValue } from '@/domain/keypad-value';
 import { MAX_PENALTY_AMOUNT } from '@/domain/limits';
@@ -13,8 +17,10 @@ import { createFailure, createSuccess, type Result } from '@/domain/result';
 import { getLineup, type PenaltyRoundInput } from '@/domain/round';
 import { penaltyAmountSchema } from '@/domain/round-validation';
 import { calculateRoundDeltas } from '@/domain/scoring';
+import { describeLineup } from '@/i18n/descriptions';
 import type { DisplayableError } from '@/i18n/error-message';
 
+import { LineupSheet } from './lineup-sheet';
 import type { RoundEntry } from './round-entry';
 import { RoundMenuButton } from './round-menu-button';
 import { type RoundPreview, SaveFooter } from './save-footer';
@@ -36,19 +42,23 @@ export function PenaltyForm({ entry, round }: PenaltyFormProps): ReactElement {
   const initialAmount = round?.penaltyAmount ?? DEFAULT_PENALTY_AMOUNT;
   const [penalizedPlayerId, setPenalizedPlayerId] = useState(initialPlayerId);
   const [keypadValue, setKeypadValue] = useState(() => createKeypadValue(initialAmount));
+  const [initialLineup] = useState(() => (round ? getLineup(round) : getNextLineup(entry.game)));
+  const [lineup, setLineup] = useState(initialLineup);
+  const [isCorrectingLineup, setIsCorrectingLineup] = useState(false);
   const penaltyAmount = parseKeypadValue(keypadValue);
   const submission = useRoundSubmission(
     entry,
-    penalizedPlayerId !== initialPlayerId || penaltyAmount !== initialAmount,
+    penalizedPlayerId !== initialPlayerId ||
+      penaltyAmount !== initialAmount ||
+      lineup !== initialLineup,
   );
-  const lineup = round ? getLineup(round) : getNextLineup(entry.game);
   const players = lineup.dealtPlayerIds.map(entry.getPlayer);
 
   const previewPenalty = (): Result<RoundPreview, DisplayableError> => {
     if (!penaltyAmountSchema.allows(penaltyAmount)) {
       return createFailure({ kind: 'invalidPenaltyAmount', limit: MAX_PENALTY_AMOUNT });
     }
-    if (penalizedPlayerId === null) {
+    if (penalizedPlayerId === null || !lineup.dealtPlayerIds.includes(penalizedPlayerId)) {
       return createFailure({ kind: 'missingPenalizedPlayer' });
     }
     const input: PenaltyRoundInput = {
@@ -94,11 +104,27 @@ export function PenaltyForm({ entry, round }: PenaltyFormProps): ReactElement {
             setKeypadValue((value) => applyKeypadKey(value, key, MAX_DIGIT_COUNT))
           }
         />
+        <RowGroup>
+          <ButtonRow
+            title={t('roundEntry.lineup.title')}
+            subtitle={describeLineup(t, lineup, entry.getPlayer)}
+            icon={Layers}
+            onPress={() => setIsCorrectingLineup(true)}
+          />
+        </RowGroup>
         <Text variant="caption" paddingHorizontal="xs">
           {t('roundEntry.penalty.hint')}
         </Text>
       </ScrollContent>
       <SaveFooter players={players} preview={previewPenalty()} submission={submission} />
+      {isCorrectingLineup && (
+        <LineupSheet
+          entry={entry}
+          initialLineup={lineup}
+          onChange={setLineup}
+          onClose={() => setIsCorrectingLineup(false)}
+        />
+      )}
       {submission.discardSheet}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldError } from '@/components/field-error';
@@ -8,6 +8,7 @@ import { applyKeypadKey, type KeypadKey } from '@/domain/keypad-value';
 import { createPointsInput, type PointsInput, resolveTakerPoints } from '@/domain/points-input';
 import { getDraftThreshold, type RoundDraft, setDraftPoints } from '@/domain/round-draft';
 import type { RuleSet } from '@/domain/rule-set';
+import type { PointsMode } from '@/domain/settings';
 import { getErrorMessage } from '@/i18n/error-message';
 
 import { CardCounter } from './card-counter';
@@ -45,6 +46,12 @@ export function PointsStep({
   const takerPoints = resolution.ok ? resolution.value : null;
   const setPoints = (input: PointsInput): void =>
     onUpdateDraft((draft) => setDraftPoints(draft, input));
+  // The card counter starts empty, so the points are kept here in case it is left unused.
+  const [pointsBeforeCounter, setPointsBeforeCounter] = useState<number | null>(null);
+  const changeMode = (mode: PointsMode): void => {
+    setPointsBeforeCounter(mode === 'cards' ? takerPoints : null);
+    setPoints(createPointsInput(mode, takerPoints ?? pointsBeforeCounter, threshold));
+  };
   const fieldProps = { takerPoints, isInvalid: !resolution.ok, onChange: setPoints };
   const keypad = (
     <Keypad onKeyPress={(key) => onUpdateDraft((draft) => applyKeyToDraft(draft, key))} />
@@ -66,10 +73,7 @@ export function PointsStep({
               <SideFields {...fieldProps} input={points} oudlers={oudlers} />
             )}
           </Box>
-          <PointsModeSwitch
-            mode={points.mode}
-            onChange={(mode) => setPoints(createPointsInput(mode, takerPoints, threshold))}
-          />
+          <PointsModeSwitch mode={points.mode} onChange={changeMode} />
         </Box>
         <Box minHeight={16} justifyContent="center">
           {resolution.ok ? (

@@ -224,3 +224,42 @@ describe('stale route', () => {
     expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   });
 });
+
+test('a dead dealer can pay a penalty once the dead player is corrected', async () => {
+  await renderScoreboard(buildGame({ playerCount: 6 }), { url: '/game/game-1/round?mode=penalty' });
+
+  await pressButton('Dealer and dead players');
+  await pressControl('checkbox', 'Dead this round, Camille');
+  await pressControl('checkbox', 'Dead this round, Noé');
+  await pressButton('Apply');
+  await selectOption('Who pays', 'Camille');
+
+  expect(getPreviewLabels()).toEqual([
+    'Camille −40',
+    'Hugo +10',
+    'Inès +10',
+    'Léo +10',
+    'Margot +10',
+  ]);
+});
+
+test('an edit shows the margin when that is the remembered mode', async () => {
+  const game = buildGame({ rounds: [{ takerPoints: 38 }] });
+  await renderScoreboard(game, { settings: { pointsMode: 'margin' } });
+
+  await openRound(1);
+
+  expect(screen.getByRole('radio', { name: 'Lost by, 38 points, 3' })).toBeChecked();
+});
+
+test('a player who was wrongly paused can be added to a recorded round', async () => {
+  const pausedGame = unwrapResult(pausePlayer(buildGame(), 'leo'));
+  await renderScoreboard(appendRounds(pausedGame, [{}]));
+  await openRound(1);
+
+  await pressButton(/^Round 1, Camille deals/);
+  await pressControl('checkbox', 'Also at the table, Léo');
+  await pressButton('Apply');
+
+  expect(getPreviewLabels()).toEqual(['Camille +150', 'Hugo −50', 'Inès −50', 'Léo −50']);
+});

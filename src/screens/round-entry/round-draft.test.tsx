@@ -9,6 +9,7 @@ import {
   getOptionName,
   pressButton,
   pressPlayerHeader,
+  recordRound,
   selectOption,
   typeOnKeypad,
 } from '@test/user-actions';
@@ -142,4 +143,39 @@ describe('failed write', () => {
       'Round 1, Garde won by 0, taken by Camille, Camille +150, Hugo −50, Inès −50, Léo −50',
     ]);
   });
+});
+
+describe('an undone round', () => {
+  test('becomes the draft again', async () => {
+    await renderScoreboard(buildGame());
+    await recordRound();
+
+    await pressButton('Undo');
+    await pressButton('Continue round');
+
+    expect(getPreviewLabels()).toEqual(DEFAULT_PREVIEW_LABELS);
+  });
+
+  test('does not overwrite a newer draft', async () => {
+    await renderScoreboard(buildGame());
+    await recordRound();
+    await fillRound({ taker: 'Hugo' });
+    await pressButton('Close');
+
+    await pressButton('Undo');
+    await pressButton('Continue round');
+
+    expect(getPreviewLabels()).toContain('Hugo +150');
+  });
+});
+
+test('Start over clears a resumed draft, except for its taker', async () => {
+  await renderScoreboard(buildGame());
+  await fillRound();
+  await pressButton('Close');
+  await pressButton('Continue round');
+
+  await pressButton('Start over');
+
+  expect(screen.getByText('Choose the contract')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import type { Game } from '@/domain/game';
-import type { GetPlayer } from '@/domain/player-initials';
+import type { GetPlayer } from '@/domain/player-lookup';
 import type { RoundDraft } from '@/domain/round-draft';
 import type { RoundTarget } from '@/state/round-actions';
 

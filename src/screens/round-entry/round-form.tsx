@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { Screen, ScrollContent } from '@/components/screen';
+import { Screen } from '@/components/screen';
+import { ScrollContent } from '@/components/scroll-content';
 import { MISSING_POINTS_KINDS } from '@/domain/draft-resolution';
 import { calculatePousseMultiplier } from '@/domain/pousse';
 import {

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
-import { fitFontSize, useContentWidth } from '@/components/font-fitting';
-import { Box, FITTED_TEXT_PROPS, Text } from '@/components/primitives';
+import { fitFontSize } from '@/components/font-fitting';
+import { Footer } from '@/components/footer';
+import { Box, FITTED_TEXT_PROPS, getFittedNameProps, Text } from '@/components/primitives';
 import { ScoreText } from '@/components/score-text';
-import { Footer } from '@/components/screen';
 import { useAnnouncement } from '@/components/use-announcement';
+import { useContentWidth } from '@/components/use-content-width';
 import type { Player } from '@/domain/player';
 import type { Result } from '@/domain/result';
 import type { Deltas, RoundInput } from '@/domain/round';
@@ -46,7 +47,7 @@ function DeltaColumns({ players, deltas }: { players: Player[]; deltas: Deltas }
             paddingHorizontal="xxs"
             alignItems="center"
           >
-            <Text variant="small" {...FITTED_TEXT_PROPS}>
+            <Text variant="small" {...getFittedNameProps(name)}>
               {name}
             </Text>
             {delta === undefined ? (

@@ -160,7 +160,7 @@ describe('leaving', () => {
     expect(screen.getByRole('switch', { name: 'Misère' })).not.toBeChecked();
   });
 
-  test('Back asks nothing after a change was reverted', async () => {
+  test('Back shows no confirmation after a change was reverted', async () => {
     await openVariants();
     await pressControl('switch', 'Misère');
     await pressControl('switch', 'Misère');

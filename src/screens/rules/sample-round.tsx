@@ -8,7 +8,7 @@ import { calculatePousseMultiplier } from '@/domain/pousse';
 import { type ContractRoundInput, hasPartnerStep, NO_BONUSES } from '@/domain/round';
 import { DEFAULT_RULE_SET, type RuleSet } from '@/domain/rule-set';
 import { calculateScoreBreakdown, type ContractScoringInput } from '@/domain/scoring';
-import { describeContract } from '@/i18n/descriptions';
+import { describeBonuses, describeContract } from '@/i18n/descriptions';
 import { formatScore } from '@/i18n/formatters';
 
 /** How the sample differs from a plain 4-player Garde, so that it depends on one rule. */
@@ -65,10 +65,7 @@ export function SampleRound({
     scenario.oudlers !== undefined &&
       round.chelem === 'none' &&
       t('tarot.oudlerCount', { count: round.oudlers }),
-    round.petitAuBout !== 'none' && t('tarot.petitAuBout'),
-    round.poigneeAttack !== 'none' && t(`tarot.poigneeNames.${round.poigneeAttack}`),
-    round.chelem !== 'none' && t(`tarot.chelemNames.${round.chelem}`),
-    breakdown.scoredMiseres.length > 0 && t('tarot.misere'),
+    ...describeBonuses(t, round, rules),
     scenario.followsPassedRound && t('rules.sample.afterPassed'),
   ]).join(', ');
   return (

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/empty-state';
-import { useContentWidth } from '@/components/font-fitting';
 import { Box } from '@/components/primitives';
-import { ScrollContent } from '@/components/screen';
+import { ScrollContent } from '@/components/scroll-content';
+import { useContentWidth } from '@/components/use-content-width';
 import type { GameStatus } from '@/domain/game';
 
 export function EmptyScoreboard({ status }: { status: GameStatus }): ReactElement {

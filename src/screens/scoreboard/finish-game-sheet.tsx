@@ -19,13 +19,13 @@ interface FinishGameSheetProps {
 export function FinishGameSheet({ game, hasDraft, onClose }: FinishGameSheetProps): ReactElement {
   const { t } = useTranslation();
   const { handleResult } = useToast();
-  const { pushRoute } = useScreenNavigation();
+  const { navigateToRoute } = useScreenNavigation();
   const updateGame = useSetAtom(updateGameAtom);
   const finishGame = (): void =>
     handleResult(updateGame({ ...game, status: 'finished' }), () => {
       playSuccessHaptic();
       onClose();
-      pushRoute(`/game/${game.id}/summary`);
+      navigateToRoute(`/game/${game.id}/summary`);
     });
   return (
     <ConfirmSheet

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Box, Text } from '@/components/primitives';
 import { type Game, getCurrentRules, getNextLineup } from '@/domain/game';
-import type { GetPlayer } from '@/domain/player-initials';
+import type { GetPlayer } from '@/domain/player-lookup';
 import { calculatePousseMultiplier } from '@/domain/pousse';
 import { describeDeadPlayers } from '@/i18n/descriptions';
 import { MIN_TOUCH_SIZE } from '@/theme/theme';

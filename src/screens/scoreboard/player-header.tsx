@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/avatar';
 import { playSelectionHaptic } from '@/components/haptics';
-import { FITTED_TEXT_PROPS, Text } from '@/components/primitives';
+import { getFittedNameProps, Text } from '@/components/primitives';
 import { Touchable } from '@/components/touchable';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
 import type { GameId } from '@/domain/game';
@@ -45,7 +45,7 @@ export function PlayerHeader({
   totalFontSize,
 }: PlayerHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { pushRoute } = useScreenNavigation();
+  const { navigateToRoute } = useScreenNavigation();
   const selectDraftTaker = useSetAtom(selectDraftTakerAtom);
   const canTake = !isGameFinished && status === 'active';
   const label = compact([
@@ -60,9 +60,9 @@ export function PlayerHeader({
     playSelectionHaptic();
     if (canTake) {
       selectDraftTaker(gameId, player.id);
-      pushRoute(`/game/${gameId}/round`);
+      navigateToRoute(`/game/${gameId}/round`);
     } else {
-      pushRoute(isGameFinished ? `/game/${gameId}/summary` : `/game/${gameId}/players`);
+      navigateToRoute(isGameFinished ? `/game/${gameId}/summary` : `/game/${gameId}/players`);
     }
   };
 
@@ -86,7 +86,7 @@ export function PlayerHeader({
         fontSize={nameFontSize}
         marginTop="xs"
         textDecorationLine={status === 'removed' ? 'line-through' : 'none'}
-        {...FITTED_TEXT_PROPS}
+        {...getFittedNameProps(player.name)}
         allowFontScaling={false}
       >
         {player.name}

@@ -13,7 +13,7 @@ import { formatScore } from '@/i18n/formatters';
 import { settingsAtom } from '@/state/settings';
 
 import { PlayerHeader } from './player-header';
-import type { Table } from './use-table';
+import type { ScoreboardGrid } from './use-scoreboard-grid';
 
 function ModeIndicator({ width }: { width: number }): ReactElement {
   const { t } = useTranslation();
@@ -36,8 +36,8 @@ function ModeIndicator({ width }: { width: number }): ReactElement {
   );
 }
 
-export function PlayerHeaders({ game, table }: { game: Game; table: Table }): ReactElement {
-  const { columnSeats, getPlayer, layout } = table;
+export function PlayerHeaders({ game, grid }: { game: Game; grid: ScoreboardGrid }): ReactElement {
+  const { columnSeats, getPlayer, layout } = grid;
   const { columnWidth, textScale } = layout;
   const isInProgress = game.status === 'inProgress';
   const lineup = getNextLineup(game);
@@ -64,7 +64,7 @@ export function PlayerHeaders({ game, table }: { game: Game; table: Table }): Re
     <Box
       flexDirection="row"
       height={layout.headerHeight}
-      backgroundColor={layout.scrollsSideways ? 'header' : 'transparent'}
+      backgroundColor={layout.scrollsHorizontally ? 'header' : 'transparent'}
     >
       <ModeIndicator width={layout.labelWidth} />
       {columnSeats.map((seat, columnIndex) => (

@@ -78,7 +78,7 @@ export function RoundLabel({ round, roundNumber, rules, layout }: RoundLabelProp
           </Text>
         )}
       </Box>
-      {labelStyle === 'spelled' ? (
+      {labelStyle === 'full' ? (
         <Box flex={1}>
           <Text variant="label" fontSize={12.5 * textScale} {...textProps}>
             {title}

@@ -12,7 +12,7 @@ import { SPACING } from '@/theme/theme';
 import { RoundRow } from './round-row';
 import { buildScoreboardRows, type ScoreboardRow } from './scoreboard-rows';
 import { SubtotalRow } from './subtotal-row';
-import type { Table } from './use-table';
+import type { ScoreboardGrid } from './use-scoreboard-grid';
 
 /** The number of later rows kept in view below the highlighted one. */
 const CONTEXT_ROW_COUNT = 2;
@@ -21,8 +21,8 @@ const CONTEXT_ROW_COUNT = 2;
  * The list is inverted so that scroll offset 0 is the last round: opening a long game mounts and
  * measures only the rows on screen.
  */
-export function RoundList({ game, table }: { game: Game; table: Table }): ReactElement {
-  const { pushRoute } = useScreenNavigation();
+export function RoundList({ game, grid }: { game: Game; grid: ScoreboardGrid }): ReactElement {
+  const { navigateToRoute } = useScreenNavigation();
   const { scoreboardMode } = useAtomValue(settingsAtom);
   const { roundId: linkedRoundId } = useLocalSearchParams<{ roundId?: RoundId }>();
   const listRef = useRef<FlatList<ScoreboardRow>>(null);
@@ -31,7 +31,7 @@ export function RoundList({ game, table }: { game: Game; table: Table }): ReactE
   const [initialRounds] = useState(game.rounds);
 
   const gameId = game.id;
-  const { rowHeight } = table.layout;
+  const { rowHeight } = grid.layout;
   const rows = buildScoreboardRows(game, scoreboardMode).reverse();
   const lastRoundId = game.rounds.at(-1)?.id;
   const hasNewRound = game.rounds.length > initialRounds.length;
@@ -46,18 +46,18 @@ export function RoundList({ game, table }: { game: Game; table: Table }): ReactE
   }, [isMeasured, scrollOffset, highlightedRoundId]);
 
   const openRound = (roundId: RoundId): void =>
-    pushRoute(`/game/${gameId}/round?mode=edit&roundId=${roundId}`);
+    navigateToRoute(`/game/${gameId}/round?mode=edit&roundId=${roundId}`);
 
   const renderRow = ({ item: row }: { item: ScoreboardRow }): ReactElement =>
     row.kind === 'subtotal' ? (
-      <SubtotalRow timestamp={row.timestamp} scores={row.scores} table={table} />
+      <SubtotalRow timestamp={row.timestamp} scores={row.scores} grid={grid} />
     ) : (
       <RoundRow
         round={row.round}
         roundNumber={row.roundNumber}
         scores={row.scores}
         rules={getRoundRules(game, row.round)}
-        table={table}
+        grid={grid}
         isHighlighted={row.key === highlightedRoundId}
         isNew={hasNewRound && row.key === lastRoundId}
         onPress={openRound}

@@ -16,7 +16,7 @@ import { useAppTheme } from '@/theme/theme';
 import { RoundLabel } from './round-label';
 import { type CellRole, getCellFontSize, ScoreCell } from './score-cell';
 import type { RowScores } from './scoreboard-rows';
-import type { Table } from './use-table';
+import type { ScoreboardGrid } from './use-scoreboard-grid';
 
 interface RoundRowProps {
   round: Round;
@@ -24,7 +24,7 @@ interface RoundRowProps {
   /** The round's deltas, or the running totals after it. */
   scores: RowScores;
   rules: RuleSet;
-  table: Table;
+  grid: ScoreboardGrid;
   isHighlighted: boolean;
   isNew: boolean;
   onPress: (roundId: RoundId) => void;
@@ -52,15 +52,15 @@ export const RoundRow = memo(function RoundRow({
   roundNumber,
   scores,
   rules,
-  table,
+  grid,
   isHighlighted,
   isNew,
   onPress,
 }: RoundRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const [slidesIn] = useState(isNew);
-  const { columnSeats, getPlayer, layout } = table;
+  const [animatesOnMount] = useState(isNew);
+  const { columnSeats, getPlayer, layout } = grid;
   const fontSize = getCellFontSize(scores, layout);
   const sentence = compact([
     t('common.roundNumber', { roundNumber }),
@@ -94,7 +94,7 @@ export const RoundRow = memo(function RoundRow({
       ))}
     </Touchable>
   );
-  return slidesIn ? (
+  return animatesOnMount ? (
     <Entrance fromOffsetY={layout.rowHeight / 4} durationMs={450}>
       {row}
     </Entrance>

@@ -76,6 +76,11 @@ export function ScoreCell({ cellRole, score, width, fontSize }: ScoreCellProps):
 const styles = StyleSheet.create({
   cell: { alignItems: 'center' },
   pill: { paddingVertical: 5, borderWidth: 1, borderRadius: 9 },
-  score: { fontFamily: FONT_FAMILIES.regular, fontVariant: ['tabular-nums'], textAlign: 'center' },
+  score: {
+    fontFamily: FONT_FAMILIES.regular,
+    fontVariant: ['tabular-nums'],
+    textAlign: 'center',
+    includeFontPadding: false,
+  },
   strongScore: { fontFamily: FONT_FAMILIES.semibold },
 });

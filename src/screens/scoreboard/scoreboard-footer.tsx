@@ -8,13 +8,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
+import { Footer } from '@/components/footer';
 import { Box } from '@/components/primitives';
-import { Footer } from '@/components/screen';
 import { useToast } from '@/components/toast';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
 import type { Game, GameId } from '@/domain/game';
 import { getEndConditionProgress } from '@/domain/game-details';
-import type { GetPlayer } from '@/domain/player-initials';
+import type { GetPlayer } from '@/domain/player-lookup';
 import { getHasDraftAtom } from '@/state/drafts';
 import { updateGameAtom } from '@/state/game-actions';
 
@@ -25,7 +25,7 @@ import { NextRoundStatus } from './next-round-status';
 function FinishedGameButtons({ game }: { game: Game }): ReactElement {
   const { t } = useTranslation();
   const { handleResult } = useToast();
-  const { pushRoute } = useScreenNavigation();
+  const { navigateToRoute } = useScreenNavigation();
   const updateGame = useSetAtom(updateGameAtom);
   return (
     <Box flexDirection="row" gap="s">
@@ -39,7 +39,7 @@ function FinishedGameButtons({ game }: { game: Game }): ReactElement {
         label={t('home.results')}
         icon={Trophy}
         flexGrow={1}
-        onPress={() => pushRoute(`/game/${game.id}/summary`)}
+        onPress={() => navigateToRoute(`/game/${game.id}/summary`)}
       />
     </Box>
   );
@@ -54,7 +54,7 @@ interface PlayButtonsProps {
 
 function PlayButtons({ gameId, hasDraft, isEndReached, onFinish }: PlayButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const { pushRoute } = useScreenNavigation();
+  const { navigateToRoute } = useScreenNavigation();
   return (
     <Box flexDirection="row" gap="s">
       <Button
@@ -67,7 +67,7 @@ function PlayButtons({ gameId, hasDraft, isEndReached, onFinish }: PlayButtonsPr
         label={t(hasDraft ? 'scoreboard.continueRound' : 'scoreboard.newRound')}
         icon={hasDraft ? Pencil : Plus}
         flexGrow={1}
-        onPress={() => pushRoute(`/game/${gameId}/round`)}
+        onPress={() => navigateToRoute(`/game/${gameId}/round`)}
       />
     </Box>
   );

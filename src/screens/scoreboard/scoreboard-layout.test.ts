@@ -8,8 +8,8 @@ import { calculateScoreboardLayout, getColumnSeats } from './scoreboard-layout';
 describe('calculateScoreboardLayout', () => {
   test.each([3, 4, 5, 6, 7, 8])('fits %d columns in 360 pt', (columnCount) => {
     expect(calculateScoreboardLayout(columnCount, 360, 1)).toMatchObject({
-      scrollsSideways: false,
-      tableWidth: expect.closeTo(360),
+      scrollsHorizontally: false,
+      gridWidth: expect.closeTo(360),
     });
   });
 
@@ -19,12 +19,12 @@ describe('calculateScoreboardLayout', () => {
     [8, 1.3],
     [5, 2],
   ])('scrolls %d columns at fontScale=%d in 360 pt', (columnCount, fontScale) => {
-    expect(calculateScoreboardLayout(columnCount, 360, fontScale).scrollsSideways).toBe(true);
+    expect(calculateScoreboardLayout(columnCount, 360, fontScale).scrollsHorizontally).toBe(true);
   });
 
   test.each([
-    [3, 'spelled'],
-    [4, 'spelled'],
+    [3, 'full'],
+    [4, 'full'],
     [5, 'inline'],
     [6, 'stacked'],
   ])('%d columns have labelStyle=%s', (columnCount, expectedStyle) => {
@@ -53,9 +53,9 @@ describe('calculateScoreboardLayout', () => {
     fc.assert(
       fc.property(inputArbitrary, ({ columnCount, availableWidth, fontScale }) => {
         const layout = calculateScoreboardLayout(columnCount, availableWidth, fontScale);
-        fc.pre(!layout.scrollsSideways);
+        fc.pre(!layout.scrollsHorizontally);
 
-        expect(layout.tableWidth).toBeCloseTo(availableWidth);
+        expect(layout.gridWidth).toBeCloseTo(availableWidth);
       }),
     );
   });

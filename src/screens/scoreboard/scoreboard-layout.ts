@@ -4,21 +4,21 @@ import { clamp } from 'es-toolkit/math';
 import type { Seat } from '@/domain/seating';
 
 export interface ScoreboardLayout {
-  /** `spelled` names the contract and margin. The others put a badge beside or under the number. */
-  labelStyle: 'spelled' | 'inline' | 'stacked';
+  /** `full` names the contract and margin. The others put a badge beside or under the number. */
+  labelStyle: 'full' | 'inline' | 'stacked';
   labelWidth: number;
   columnWidth: number;
-  tableWidth: number;
-  scrollsSideways: boolean;
+  gridWidth: number;
+  scrollsHorizontally: boolean;
   avatarSize: number;
   headerHeight: number;
   rowHeight: number;
-  /** The system font scale. Table text applies it itself, because row heights are fixed. */
+  /** The system font scale. Grid text applies it itself, because row heights are fixed. */
   textScale: number;
 }
 
 const MAX_FITTING_COLUMN_COUNT = 8;
-const LABEL_WIDTHS = { spelled: 112, inline: 56, stacked: 32 };
+const LABEL_WIDTHS = { full: 112, inline: 56, stacked: 32 };
 const MIN_COLUMN_WIDTH = 35;
 const SCROLLING_COLUMN_WIDTH = 52;
 const TRAILING_PADDING = 4;
@@ -26,7 +26,7 @@ const TRAILING_PADDING = 4;
 function getLabelStyle(columnCount: number, textScale: number): ScoreboardLayout['labelStyle'] {
   const scaledColumnCount = columnCount * textScale;
   if (scaledColumnCount < 5 && textScale <= 1.5) {
-    return 'spelled';
+    return 'full';
   }
   return scaledColumnCount < 6 ? 'inline' : 'stacked';
 }
@@ -40,9 +40,9 @@ export function calculateScoreboardLayout(
   const labelStyle = getLabelStyle(columnCount, textScale);
   const labelWidth = LABEL_WIDTHS[labelStyle] * textScale;
   const fittedColumnWidth = (availableWidth - labelWidth - TRAILING_PADDING) / columnCount;
-  const scrollsSideways =
+  const scrollsHorizontally =
     columnCount > MAX_FITTING_COLUMN_COUNT || fittedColumnWidth < MIN_COLUMN_WIDTH * textScale;
-  const columnWidth = scrollsSideways
+  const columnWidth = scrollsHorizontally
     ? Math.max(fittedColumnWidth, SCROLLING_COLUMN_WIDTH * textScale)
     : fittedColumnWidth;
   const avatarSize = Math.round(clamp(columnWidth - 9, 28, 44));
@@ -50,8 +50,8 @@ export function calculateScoreboardLayout(
     labelStyle,
     labelWidth,
     columnWidth,
-    tableWidth: labelWidth + columnWidth * columnCount + TRAILING_PADDING,
-    scrollsSideways,
+    gridWidth: labelWidth + columnWidth * columnCount + TRAILING_PADDING,
+    scrollsHorizontally,
     avatarSize,
     headerHeight: avatarSize + 22 + Math.round((labelStyle === 'stacked' ? 38 : 48) * textScale),
     rowHeight: Math.round(16 + 30 * textScale),

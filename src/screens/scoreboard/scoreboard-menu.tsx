@@ -32,7 +32,7 @@ export function ScoreboardMenu({
   const { t } = useTranslation();
   const { formatGameName } = useFormatters();
   const { handleResult } = useToast();
-  const { pushRoute } = useScreenNavigation();
+  const { navigateToRoute } = useScreenNavigation();
   const { settings, updateSettings } = useSettings();
   const showsDeltas = settings.scoreboardMode === 'deltas';
   const updateGame = useSetAtom(updateGameAtom);
@@ -42,7 +42,7 @@ export function ScoreboardMenu({
     {
       title: t('scoreboard.summary'),
       icon: Trophy,
-      onPress: () => pushRoute(`/game/${game.id}/summary`),
+      onPress: () => navigateToRoute(`/game/${game.id}/summary`),
     },
     {
       title: t(showsDeltas ? 'scoreboard.showRunningTotals' : 'scoreboard.showDeltas'),
@@ -53,17 +53,17 @@ export function ScoreboardMenu({
       title: t('scoreboard.addPenalty'),
       subtitle: t('scoreboard.penaltyHint'),
       icon: Gavel,
-      onPress: () => pushRoute(`/game/${game.id}/round?mode=penalty`),
+      onPress: () => navigateToRoute(`/game/${game.id}/round?mode=penalty`),
     },
     {
       title: t('reference.title'),
       icon: BookOpen,
-      onPress: () => pushRoute(`/game/${game.id}/reference`),
+      onPress: () => navigateToRoute(`/game/${game.id}/reference`),
     },
     {
       title: t('rules.gameRules'),
       icon: ScrollText,
-      onPress: () => pushRoute(`/game/${game.id}/rules`),
+      onPress: () => navigateToRoute(`/game/${game.id}/rules`),
     },
     {
       title: t('seating.details.title'),

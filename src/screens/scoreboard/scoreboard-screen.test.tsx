@@ -133,6 +133,7 @@ describe('rows', () => {
     const roundList = screen.UNSAFE_getAllByType(FlatList).find(({ props }) => props.inverted);
     const layout = { x: 0, y: 0, width: 390, height: 500 };
     fireEvent(roundList, 'layout', { nativeEvent: { layout } });
+    fireEvent(roundList, 'scroll', { nativeEvent: { contentOffset: { y: 300 } } });
     const scrollSpy = jest.spyOn(roundList.instance, 'scrollToOffset');
 
     await recordRound();
@@ -142,10 +143,10 @@ describe('rows', () => {
     expect(getRoundSentences().at(-1)).toMatch(/^Round 21, /);
   });
 
-  test.each([20, 500])('a game of %i rounds mounts 13 rows', async (roundCount) => {
+  test.each([20, 500])('a game of %i rounds mounts 12 rows', async (roundCount) => {
     await renderScoreboard(buildGame({ rounds: buildDefaultRounds(roundCount) }));
 
-    expect(getRoundSentences()).toHaveLength(13);
+    expect(getRoundSentences()).toHaveLength(12);
   });
 
   test('with 8 players, a fontScale of 2 at least doubles the font size of a score', async () => {

@@ -6,9 +6,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { FeltHeader } from '@/components/felt-header';
 import { IconButton } from '@/components/icon-button';
 import { Box, CONTENT_WIDTH_STYLE } from '@/components/primitives';
-import { FeltHeader, Screen } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
 import type { GameId } from '@/domain/game';
@@ -20,7 +21,7 @@ import { PlayerHeaders } from './player-headers';
 import { RoundList } from './round-list';
 import { ScoreboardFooter } from './scoreboard-footer';
 import { ScoreboardMenu } from './scoreboard-menu';
-import { useTable } from './use-table';
+import { useScoreboardGrid } from './use-scoreboard-grid';
 
 interface TitleBarProps {
   gameId: GameId;
@@ -30,20 +31,20 @@ interface TitleBarProps {
 
 function TitleBar({ gameId, title, onOpenMenu }: TitleBarProps): ReactElement {
   const { t } = useTranslation();
-  const { pushRoute } = useScreenNavigation();
+  const { navigateToRoute } = useScreenNavigation();
   return (
     <ScreenHeader title={title} isOnFelt>
       <IconButton
         icon={ChartLine}
         label={t('summary.standings.title')}
         color="onHeader"
-        onPress={() => pushRoute(`/game/${gameId}/standings`)}
+        onPress={() => navigateToRoute(`/game/${gameId}/standings`)}
       />
       <IconButton
         icon={Users}
         label={t('seating.manageTitle')}
         color="onHeader"
-        onPress={() => pushRoute(`/game/${gameId}/players`)}
+        onPress={() => navigateToRoute(`/game/${gameId}/players`)}
       />
       <IconButton
         icon={Ellipsis}
@@ -57,14 +58,14 @@ function TitleBar({ gameId, title, onOpenMenu }: TitleBarProps): ReactElement {
 
 function Scoreboard({ game }: GameProps): ReactElement {
   const { formatGameName } = useFormatters();
-  const table = useTable(game.seats);
+  const grid = useScoreboardGrid(game.seats);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   // Deactivation rejects on Android once the activity is destroyed.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const { headerHeight, scrollsSideways, tableWidth } = table.layout;
+  const { headerHeight, scrollsHorizontally, gridWidth } = grid.layout;
   return (
     <Screen variant="felt">
-      <FeltHeader isRounded={!scrollsSideways}>
+      <FeltHeader isRounded={!scrollsHorizontally}>
         <TitleBar
           gameId={game.id}
           title={formatGameName(game)}
@@ -72,23 +73,23 @@ function Scoreboard({ game }: GameProps): ReactElement {
         />
         <Box height={headerHeight} />
       </FeltHeader>
-      {/* The player headers overlap the felt, and scroll sideways with their columns. */}
+      {/* The player headers overlap the felt, and scroll horizontally with their columns. */}
       <ScrollView
         horizontal
-        scrollEnabled={scrollsSideways}
+        scrollEnabled={scrollsHorizontally}
         bounces={false}
         style={[CONTENT_WIDTH_STYLE, { flex: 1, marginTop: -headerHeight }]}
       >
-        <Box width={tableWidth}>
-          <PlayerHeaders game={game} table={table} />
+        <Box width={gridWidth}>
+          <PlayerHeaders game={game} grid={grid} />
           {game.rounds.length > 0 ? (
-            <RoundList game={game} table={table} />
+            <RoundList game={game} grid={grid} />
           ) : (
             <EmptyScoreboard status={game.status} />
           )}
         </Box>
       </ScrollView>
-      <ScoreboardFooter game={game} getPlayer={table.getPlayer} />
+      <ScoreboardFooter game={game} getPlayer={grid.getPlayer} />
       {isMenuOpen && <ScoreboardMenu game={game} onClose={() => setIsMenuOpen(false)} />}
     </Screen>
   );

@@ -6,18 +6,18 @@ import { formatScore, useFormatters } from '@/i18n/formatters';
 
 import { getCellFontSize } from './score-cell';
 import type { RowScores } from './scoreboard-rows';
-import type { Table } from './use-table';
+import type { ScoreboardGrid } from './use-scoreboard-grid';
 
 interface SubtotalRowProps {
   timestamp: number;
   scores: RowScores;
-  table: Table;
+  grid: ScoreboardGrid;
 }
 
-export function SubtotalRow({ timestamp, scores, table }: SubtotalRowProps): ReactElement {
+export function SubtotalRow({ timestamp, scores, grid }: SubtotalRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { columnSeats, getPlayer, layout } = table;
+  const { columnSeats, getPlayer, layout } = grid;
   const title = `${t('scoreboard.subtotal')} · ${formatDate(timestamp, 'weekdayDate')}`;
   const cells = columnSeats.map(({ playerId }) => ({
     ...getPlayer(playerId),

@@ -16,7 +16,7 @@ import { useSettings } from '../shared/use-settings';
 
 export function DefaultRulesSection(): ReactElement {
   const { t } = useTranslation();
-  const { pushRoute } = useScreenNavigation();
+  const { navigateToRoute } = useScreenNavigation();
   const { settings, updateSettings } = useSettings();
   const { isLocked, runIfUnlocked, getControlLabel } = useFeatureLock('customScoreValues');
   const controlProps: RuleControlProps = {
@@ -31,14 +31,14 @@ export function DefaultRulesSection(): ReactElement {
           accessibilityLabel={getControlLabel(t('rules.tabs.values'))}
           icon={Calculator}
           trailing={isLocked && <Icon icon={Lock} color="textMuted" size={16} />}
-          onPress={() => runIfUnlocked(() => pushRoute('/default-rules?tab=values'))}
+          onPress={() => runIfUnlocked(() => navigateToRoute('/default-rules?tab=values'))}
         />
         <RuleToggleRow field="pousseEnabled" {...controlProps} />
         <RuleToggleRow field="miseryEnabled" {...controlProps} />
         <ButtonRow
           title={t('settings.allVariants')}
           icon={ScrollText}
-          onPress={() => pushRoute('/default-rules')}
+          onPress={() => navigateToRoute('/default-rules')}
         />
       </RowGroup>
     </Section>

@@ -13,13 +13,13 @@ import { entitlementAtom } from '@/state/entitlement';
 
 export function PremiumCard(): ReactElement {
   const { t } = useTranslation();
-  const { pushRoute } = useScreenNavigation();
+  const { navigateToRoute } = useScreenNavigation();
   const { premium } = useAtomValue(entitlementAtom);
   const subtitle = t(premium ? 'premium.outcomes.owned' : 'premium.cardTagline');
   return (
     <Touchable
       aria-label={`${t('premium.name')}, ${subtitle}`}
-      onPress={() => pushRoute('/premium')}
+      onPress={() => navigateToRoute('/premium')}
     >
       <Box
         flexDirection="row"

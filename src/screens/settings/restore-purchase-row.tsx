@@ -13,7 +13,7 @@ import { servicesAtom } from '@/state/dependencies';
 export function RestorePurchaseRow(): ReactElement {
   const { t } = useTranslation();
   const { handleResult, showSuccess, showNotice } = useToast();
-  const store = useAtomValue(servicesAtom).purchase;
+  const purchaseService = useAtomValue(servicesAtom).purchase;
   const { runningTaskName, runTask } = useExclusiveTask<'restore'>();
 
   const showOutcome = (outcome: StoreOutcome): void => {
@@ -31,7 +31,7 @@ export function RestorePurchaseRow(): ReactElement {
       hasChevron={false}
       trailing={runningTaskName && <Spinner />}
       onPress={() =>
-        runTask('restore', async () => handleResult(await store.restore(), showOutcome))
+        runTask('restore', async () => handleResult(await purchaseService.restore(), showOutcome))
       }
     />
   );

@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/card';
 import { ButtonRow } from '@/components/list-row';
-import { Screen, ScrollContent } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { TabHeader } from '@/components/screen-header';
+import { ScrollContent } from '@/components/scroll-content';
 import { Section } from '@/components/section';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
 
@@ -18,7 +19,7 @@ import { RestorePurchaseRow } from './restore-purchase-row';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { pushRoute } = useScreenNavigation();
+  const { navigateToRoute } = useScreenNavigation();
   return (
     <Screen>
       <TabHeader title={t('common.tabs.settings')} />
@@ -32,7 +33,7 @@ export function SettingsScreen(): ReactElement {
               title={t('transfer.backup.title')}
               subtitle={t('transfer.backup.hint')}
               icon={Archive}
-              onPress={() => pushRoute('/backup')}
+              onPress={() => navigateToRoute('/backup')}
             />
           </RowGroup>
         </Section>
@@ -42,13 +43,13 @@ export function SettingsScreen(): ReactElement {
               title={t('reference.title')}
               subtitle={t('reference.hint')}
               icon={BookOpen}
-              onPress={() => pushRoute('/reference')}
+              onPress={() => navigateToRoute('/reference')}
             />
             <RestorePurchaseRow />
             <ButtonRow
               title={t('settings.about.title')}
               icon={Info}
-              onPress={() => pushRoute('/about')}
+              onPress={() => navigateToRoute('/about')}
             />
           </RowGroup>
         </Section>

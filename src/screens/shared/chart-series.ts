@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { ChartSeries } from '@/components/chart-geometry';
 import type { Game } from '@/domain/game';
-import type { GetPlayer } from '@/domain/player-initials';
+import type { GetPlayer } from '@/domain/player-lookup';
 import { calculateRunningTotals } from '@/domain/ranking';
 import { formatScore } from '@/i18n/formatters';
 

@@ -9,7 +9,6 @@ import { useFormatters } from '@/i18n/formatters';
 import { servicesAtom } from '@/state/dependencies';
 import { MIN_TOUCH_SIZE, useAppTheme } from '@/theme/theme';
 
-/** Stored timestamps are never negative, in any time zone. */
 const EARLIEST_DATE = new Date(1971, 0, 1).getTime();
 
 interface DateRowProps {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChartCard } from '@/components/chart-card';
 import type { Game } from '@/domain/game';
-import type { GetPlayer } from '@/domain/player-initials';
+import type { GetPlayer } from '@/domain/player-lookup';
 
 import { buildGameSeries, describeChart } from './chart-series';
 

@@ -2,12 +2,12 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/button';
 import { playSelectionHaptic } from '@/components/haptics';
 import { Box, Text } from '@/components/primitives';
 import { Sheet } from '@/components/sheet';
+import type { TextFieldHandle } from '@/components/text-field';
 import { pickLeastUsedColor, type Player } from '@/domain/player';
 import { createPlayerAtom, type SavePlayerError } from '@/state/player-actions';
 import { playersAtom } from '@/state/players';
@@ -20,12 +20,12 @@ interface NewPlayerSheetProps {
   onClose: () => void;
 }
 
-/** Stays open after each name, so that a whole table can be typed in one go. */
+/** Stays open after `onCreated`, so that several names can be entered in a row. */
 export function NewPlayerSheet({ caption, onCreated, onClose }: NewPlayerSheetProps): ReactElement {
   const { t } = useTranslation();
   const players = useAtomValue(playersAtom);
   const createPlayer = useSetAtom(createPlayerAtom);
-  const inputRef = useRef<TextInput>(null);
+  const inputRef = useRef<TextFieldHandle>(null);
   const [name, setName] = useState('');
   const [error, setError] = useState<SavePlayerError | null>(null);
   const hasName = name.trim() !== '';
@@ -36,7 +36,7 @@ export function NewPlayerSheet({ caption, onCreated, onClose }: NewPlayerSheetPr
   };
   const acceptPlayer = (player: Player): void => {
     playSelectionHaptic();
-    inputRef.current?.clear();
+    inputRef.current?.clearText();
     changeName('');
     onCreated(player);
   };

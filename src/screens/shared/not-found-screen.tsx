@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
-import { Screen, ScrollContent } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
+import { ScrollContent } from '@/components/scroll-content';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
 
 interface NotFoundScreenProps {

@@ -2,10 +2,9 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/button';
-import { TextField } from '@/components/text-field';
+import { TextField, type TextFieldHandle } from '@/components/text-field';
 import { useToast } from '@/components/toast';
 import type { Player } from '@/domain/player';
 import { savePlayerAtom, type SavePlayerError } from '@/state/player-actions';
@@ -18,7 +17,7 @@ interface PlayerNameFieldProps {
   onSubmit: () => void;
   /** Called after the user restores the archived profile that has the typed name. */
   onRestored: (player: Player) => void;
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextFieldHandle>;
 }
 
 export function PlayerNameField({

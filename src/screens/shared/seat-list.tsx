@@ -7,7 +7,7 @@ import ReorderableList from 'react-native-reorderable-list';
 
 import { RowGroupCell } from '@/components/card';
 import { type MenuItem, MenuSheet } from '@/components/menu-sheet';
-import { SCREEN_CONTENT_STYLE } from '@/components/screen';
+import { SCREEN_CONTENT_STYLE } from '@/components/scroll-content';
 import { MAX_SEAT_COUNT } from '@/domain/limits';
 import type { PlayerId } from '@/domain/player';
 
@@ -34,7 +34,7 @@ export function SeatList({
   const { t } = useTranslation();
   const [menuPlayerId, setMenuPlayerId] = useState<PlayerId | null>(null);
   // A pan in any direction would capture iOS's horizontal back swipe.
-  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-4, 4]), []);
+  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-10, 10]), []);
   const menuIndex = items.findIndex(({ player }) => player.id === menuPlayerId);
   const menuItem = items[menuIndex];
   return (

@@ -14,6 +14,9 @@ import type { PlayerWithInitials } from '@/domain/player-initials';
 import type { PlayerStatus } from '@/domain/seating';
 import { SPACING } from '@/theme/theme';
 
+/** The list releases a row only when a gesture ends, so a brief tap must not start a drag. */
+const DRAG_DELAY_MS = 100;
+
 export interface SeatListItem {
   player: PlayerWithInitials;
   status: PlayerStatus;
@@ -62,7 +65,13 @@ export function SeatRow({
         </Box>
       </Touchable>
       {quickAction}
-      <Pressable aria-hidden tabIndex={-1} onPressIn={handleDragStart} style={styles.dragHandle}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        delayLongPress={DRAG_DELAY_MS}
+        onLongPress={handleDragStart}
+        style={styles.dragHandle}
+      >
         <Icon icon={GripHorizontal} color="textMuted" />
       </Pressable>
     </Box>

@@ -12,7 +12,7 @@ import { Box } from '@/components/primitives';
 import { ScoreText } from '@/components/score-text';
 import type { Game } from '@/domain/game';
 import type { Player } from '@/domain/player';
-import { createPlayerLookup } from '@/domain/player-initials';
+import { createPlayerLookup } from '@/domain/player-lookup';
 import { calculateTotals } from '@/domain/ranking';
 import { formatScore } from '@/i18n/formatters';
 import { playersAtom } from '@/state/players';

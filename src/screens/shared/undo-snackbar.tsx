@@ -13,16 +13,21 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/theme/theme';
 
 const SNACKBAR_DURATION_MS = 8000;
 
+function getRemainingMs(snapshot: UndoSnapshot): number {
+  return snapshot.createdAt + SNACKBAR_DURATION_MS - Date.now();
+}
+
 /** The undo snapshot, for `SNACKBAR_DURATION_MS` after its action. */
 export function useRecentUndoSnapshot(): UndoSnapshot | null {
   const snapshot = useAtomValue(undoSnapshotAtom);
-  const [expiredSnapshot, setExpiredSnapshot] = useState<UndoSnapshot | null>(null);
+  const [expiredSnapshot, setExpiredSnapshot] = useState(() =>
+    snapshot && getRemainingMs(snapshot) <= 0 ? snapshot : null,
+  );
   useEffect(() => {
     if (!snapshot) {
       return undefined;
     }
-    const remainingMs = snapshot.createdAt + SNACKBAR_DURATION_MS - Date.now();
-    const timeout = setTimeout(() => setExpiredSnapshot(snapshot), remainingMs);
+    const timeout = setTimeout(() => setExpiredSnapshot(snapshot), getRemainingMs(snapshot));
     return () => clearTimeout(timeout);
   }, [snapshot]);
   return snapshot === expiredSnapshot ? null : snapshot;

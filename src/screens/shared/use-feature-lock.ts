@@ -16,9 +16,9 @@ interface FeatureLock {
 
 export function useFeatureLock(feature: Feature): FeatureLock {
   const { t } = useTranslation();
-  const { pushRoute } = useScreenNavigation();
+  const { navigateToRoute } = useScreenNavigation();
   const isLocked = isFeatureLocked(feature, useAtomValue(entitlementAtom));
-  const openPremium = (): void => pushRoute('/premium');
+  const openPremium = (): void => navigateToRoute('/premium');
   return {
     isLocked,
     openPremium,

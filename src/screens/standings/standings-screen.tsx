@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
 import { FITTED_TEXT_PROPS, Text } from '@/components/primitives';
-import { Screen, ScrollContent } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
+import { ScrollContent } from '@/components/scroll-content';
 import { calculateStandings } from '@/domain/standings';
 
 import { GameChartCard } from '../shared/game-chart-card';

@@ -9,7 +9,7 @@ import { FigureRow } from '@/components/figure-row';
 import { Box, Text } from '@/components/primitives';
 import { Section } from '@/components/section';
 import { SegmentedControl } from '@/components/segmented-control';
-import type { GetPlayer } from '@/domain/player-initials';
+import type { GetPlayer } from '@/domain/player-lookup';
 import {
   buildLeaderboard,
   LEADERBOARD_SORT_KEYS,

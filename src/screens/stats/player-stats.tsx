@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Box, Text } from '@/components/primitives';
-import type { GetPlayer } from '@/domain/player-initials';
+import type { GetPlayer } from '@/domain/player-lookup';
 import type { PlayerOverview, PlayerStatistics } from '@/domain/statistics';
 import { formatScore, NO_VALUE } from '@/i18n/formatters';
 

@@ -5,7 +5,7 @@ import { Avatar } from '@/components/avatar';
 import { RowGroup } from '@/components/card';
 import { FigureRow } from '@/components/figure-row';
 import { Section } from '@/components/section';
-import type { GetPlayer } from '@/domain/player-initials';
+import type { GetPlayer } from '@/domain/player-lookup';
 import type { RelationFigures } from '@/domain/statistics';
 import { useFormatters } from '@/i18n/formatters';
 

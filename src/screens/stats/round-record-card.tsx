@@ -18,13 +18,13 @@ export function RoundRecordCard({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { pushRoute } = useScreenNavigation();
+  const { navigateToRoute } = useScreenNavigation();
   const contractName = t(`tarot.contracts.${record.contract}`);
   const date = formatDate(record.createdAt, 'shortDate');
   return (
     <Touchable
       aria-label={[title, formatScore(record.delta), contractName, date].join(', ')}
-      onPress={() => pushRoute(`/game/${record.gameId}?roundId=${record.roundId}`)}
+      onPress={() => navigateToRoute(`/game/${record.gameId}?roundId=${record.roundId}`)}
       style={{ flex: 1 }}
     >
       <Box {...CARD_PROPS} flexGrow={1} paddingHorizontal="l" paddingVertical="m">

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { CARD_PROPS } from '@/components/card';
-import { fitFontSize, useContentWidth } from '@/components/font-fitting';
+import { fitFontSize } from '@/components/font-fitting';
 import { Box, FITTED_TEXT_PROPS, Text } from '@/components/primitives';
+import { useContentWidth } from '@/components/use-content-width';
 import { SPACING } from '@/theme/theme';
 
 export function StatTiles({ tiles }: { tiles: { value: string; label: string }[] }): ReactElement {

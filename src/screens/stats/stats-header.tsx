@@ -15,7 +15,7 @@ import { statisticsSelectionAtom } from '@/state/statistics';
 
 import { PeriodSheet } from './period-sheet';
 import { PlayerSelector } from './player-selector';
-import { TableFilterSheet } from './table-filter-sheet';
+import { PresentPlayersSheet } from './present-players-sheet';
 
 export function StatsHeader(): ReactElement {
   const { t } = useTranslation();
@@ -23,13 +23,13 @@ export function StatsHeader(): ReactElement {
   const players = useAtomValue(playersAtom);
   const [{ playerId, period, presentPlayerIds }, updateSelection] =
     useAtom(statisticsSelectionAtom);
-  const [openSheet, setOpenSheet] = useState<'period' | 'table' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'period' | 'presentPlayers' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const hasTableFilter = presentPlayerIds.length > 0;
+  const hasPresentPlayers = presentPlayerIds.length > 0;
   const filterSummary = compact([
     period.kind === 'custom' &&
       `${formatDate(period.startTime, 'shortDate')} – ${formatDate(period.endTime, 'shortDate')}`,
-    hasTableFilter &&
+    hasPresentPlayers &&
       t('stats.tableFilterSummary', {
         names: joinNames(players.filter(({ id }) => presentPlayerIds.includes(id))),
       }),
@@ -45,9 +45,9 @@ export function StatsHeader(): ReactElement {
         <IconButton
           icon={ListFilter}
           label={t('stats.tableFilter')}
-          color={hasTableFilter ? 'onAccent' : 'accent'}
-          backgroundColor={hasTableFilter ? 'accent' : 'accentContainer'}
-          onPress={() => setOpenSheet('table')}
+          color={hasPresentPlayers ? 'onAccent' : 'accent'}
+          backgroundColor={hasPresentPlayers ? 'accent' : 'accentContainer'}
+          onPress={() => setOpenSheet('presentPlayers')}
         />
         <Button
           label={periodName}
@@ -77,8 +77,8 @@ export function StatsHeader(): ReactElement {
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'table' && (
-        <TableFilterSheet
+      {openSheet === 'presentPlayers' && (
+        <PresentPlayersSheet
           players={players}
           presentPlayerIds={presentPlayerIds}
           onChange={(playerIds) => updateSelection({ presentPlayerIds: playerIds })}

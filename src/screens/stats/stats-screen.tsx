@@ -8,12 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { LoadingState } from '@/components/loading-state';
-import { Screen, ScrollContent } from '@/components/screen';
+import { Screen } from '@/components/screen';
+import { ScrollContent } from '@/components/scroll-content';
 import { DEFAULT_STATISTICS_SELECTION, statisticsSelectionAtom } from '@/state/statistics';
 
+import { OverallStats } from './overall-stats';
 import { PlayerStats } from './player-stats';
 import { StatsHeader } from './stats-header';
-import { TableStats } from './table-stats';
 import { useStatistics } from './use-statistics';
 
 function NoStatistics(): ReactElement {
@@ -53,7 +54,7 @@ function StatsContent(): ReactElement {
   }
   const { playerId, players, playerDetails, getPlayer } = report;
   if (playerId === null) {
-    return players.length > 0 ? <TableStats report={report} /> : <NoStatistics />;
+    return players.length > 0 ? <OverallStats report={report} /> : <NoStatistics />;
   }
   const overview = players.find((player) => player.playerId === playerId);
   return overview ? (

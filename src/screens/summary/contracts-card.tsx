@@ -8,7 +8,7 @@ import { Box, Text } from '@/components/primitives';
 import { ProgressBar } from '@/components/progress-bar';
 import type { Game } from '@/domain/game';
 import { tallyContracts } from '@/domain/game-summary';
-import type { GetPlayer } from '@/domain/player-initials';
+import type { GetPlayer } from '@/domain/player-lookup';
 
 export function ContractsCard({
   game,

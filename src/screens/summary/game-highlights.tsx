@@ -11,7 +11,7 @@ import { FigureRow } from '@/components/figure-row';
 import { Section } from '@/components/section';
 import type { Game } from '@/domain/game';
 import { listGameHighlights } from '@/domain/game-summary';
-import type { GetPlayer } from '@/domain/player-initials';
+import type { GetPlayer } from '@/domain/player-lookup';
 import { joinNames } from '@/i18n/formatters';
 
 const HIGHLIGHT_ICONS = {

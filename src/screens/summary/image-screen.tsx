@@ -6,11 +6,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
-import { useContentWidth } from '@/components/font-fitting';
+import { Footer } from '@/components/footer';
 import { Box } from '@/components/primitives';
-import { Footer, Screen, ScrollContent } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
+import { ScrollContent } from '@/components/scroll-content';
 import { useToast } from '@/components/toast';
+import { useContentWidth } from '@/components/use-content-width';
 import { useExclusiveTask } from '@/components/use-exclusive-task';
 import { servicesAtom } from '@/state/dependencies';
 import { saveImageAtom, shareImageAtom } from '@/state/sharing';

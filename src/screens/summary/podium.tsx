@@ -7,7 +7,7 @@ import { Avatar } from '@/components/avatar';
 import { Entrance } from '@/components/entrance';
 import { fitFontSize } from '@/components/font-fitting';
 import { Box, FITTED_TEXT_PROPS, Text } from '@/components/primitives';
-import type { GetPlayer } from '@/domain/player-initials';
+import type { GetPlayer } from '@/domain/player-lookup';
 import type { RankedPlayer } from '@/domain/ranking';
 import { formatScore } from '@/i18n/formatters';
 

@@ -1,9 +1,11 @@
+import { compact } from 'es-toolkit/array';
 import type { TFunction } from 'i18next';
 
 import { type Game, getRoundRules } from '@/domain/game';
-import type { GetPlayer } from '@/domain/player-initials';
+import type { GetPlayer } from '@/domain/player-lookup';
 import { calculateTotals, rankPlayers } from '@/domain/ranking';
-import { describeRound } from '@/i18n/descriptions';
+import type { Round } from '@/domain/round';
+import { describeBonuses, describeRound } from '@/i18n/descriptions';
 import { formatScore, getFormatters } from '@/i18n/formatters';
 import type { PrintableSheet } from '@/state/sharing';
 
@@ -13,11 +15,26 @@ export function buildPrintableSheet(
   game: Game,
   getPlayer: GetPlayer,
 ): PrintableSheet {
+  const { formatDate, formatNumber } = getFormatters(locale);
+  const describeRoundInFull = (round: Round): string => {
+    const rules = getRoundRules(game, round);
+    const details =
+      round.kind === 'contract'
+        ? [
+            t('tarot.oudlerCount', { count: round.oudlers }),
+            t('roundEntry.points', { points: formatNumber(round.takerPoints) }),
+            ...describeBonuses(t, round, rules),
+            round.pousseMultiplier > 1 &&
+              t('scoreboard.pousseMultiplier', { multiplier: round.pousseMultiplier }),
+          ]
+        : [];
+    return compact([describeRound(t, round, rules, getPlayer), ...details]).join(' · ');
+  };
   const totals = calculateTotals(game);
   return {
     language: locale,
     title: game.title ?? t('home.title'),
-    subtitle: `${getFormatters(locale).formatDate(game.createdAt, 'fullDate')} · ${t('common.roundCount', { count: game.rounds.length })}`,
+    subtitle: `${formatDate(game.createdAt, 'fullDate')} · ${t('common.roundCount', { count: game.rounds.length })}`,
     ranking: rankPlayers(totals).map(({ playerId, rank, total }) => ({
       rank: t('common.rank', { count: rank, ordinal: true }),
       name: getPlayer(playerId).name,
@@ -30,7 +47,7 @@ export function buildPrintableSheet(
       total: formatScore(total),
     })),
     rows: game.rounds.map((round) => ({
-      description: describeRound(t, round, getRoundRules(game, round), getPlayer),
+      description: describeRoundInFull(round),
       cells: game.seats.map(({ playerId }) => {
         const delta = round.deltas[playerId];
         return {

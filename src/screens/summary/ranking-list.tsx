@@ -5,7 +5,7 @@ import { Avatar } from '@/components/avatar';
 import { RowGroup } from '@/components/card';
 import { Box, Text } from '@/components/primitives';
 import { ScoreText } from '@/components/score-text';
-import type { GetPlayer } from '@/domain/player-initials';
+import type { GetPlayer } from '@/domain/player-lookup';
 import type { RankedPlayer } from '@/domain/ranking';
 import { formatScore } from '@/i18n/formatters';
 

@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/card';
 import { ButtonRow } from '@/components/list-row';
 import { Spinner } from '@/components/spinner';
 import type { Game } from '@/domain/game';
-import type { GetPlayer } from '@/domain/player-initials';
+import type { GetPlayer } from '@/domain/player-lookup';
 import { shareScoreSheetAtom } from '@/state/sharing';
 
 import type { GameSharing } from '../shared/use-game-sharing';

@@ -6,9 +6,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
+import { FeltHeader } from '@/components/felt-header';
+import { Footer } from '@/components/footer';
 import { Box, FITTED_TEXT_PROPS, Text } from '@/components/primitives';
-import { FeltHeader, Footer, Screen, ScrollContent } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
+import { ScrollContent } from '@/components/scroll-content';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
 import { calculateTotals, rankPlayers } from '@/domain/ranking';
 import { useFormatters } from '@/i18n/formatters';
@@ -27,12 +30,12 @@ import { ScoreSheetRow } from './score-sheet-row';
 function Summary({ game }: GameProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { pushRoute } = useScreenNavigation();
+  const { navigateToRoute } = useScreenNavigation();
   const sharing = useGameSharing(game);
   const getPlayer = usePlayerLookup(game.seats);
   const ranking = rankPlayers(calculateTotals(game));
   const hasRounds = game.rounds.length > 0;
-  const openImage = (): void => pushRoute(`/game/${game.id}/image`);
+  const openImage = (): void => navigateToRoute(`/game/${game.id}/image`);
   const compactButtonProps = { variant: 'secondary', isCompact: true, flexGrow: 1 } as const;
   return (
     <Screen variant="felt">
@@ -98,7 +101,7 @@ function Summary({ game }: GameProps): ReactElement {
             label={t('summary.qr')}
             accessibilityLabel={t('summary.shareQr')}
             icon={QrCode}
-            onPress={() => pushRoute(`/game/${game.id}/code`)}
+            onPress={() => navigateToRoute(`/game/${game.id}/code`)}
           />
           {hasRounds && (
             <Button {...sharing.csvButtonProps} {...compactButtonProps} label={t('summary.csv')} />

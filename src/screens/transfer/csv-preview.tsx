@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
 import { OptionGroup } from '@/components/option-group';
 import { Text } from '@/components/primitives';
-import { ScrollContent } from '@/components/screen';
+import { ScrollContent } from '@/components/scroll-content';
 import { convertScoreSheet, type ScoreSheet, type ScoreSheetOptions } from '@/state/import-sources';
 
 import { DateRow } from '../shared/date-row';

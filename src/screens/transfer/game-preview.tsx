@@ -3,7 +3,8 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
-import { Footer, ScrollContent } from '@/components/screen';
+import { Footer } from '@/components/footer';
+import { ScrollContent } from '@/components/scroll-content';
 import { TitleBlock } from '@/components/title-block';
 import { useToast } from '@/components/toast';
 import { useScreenNavigation } from '@/components/use-screen-navigation';

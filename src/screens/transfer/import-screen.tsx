@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
+import { Footer } from '@/components/footer';
 import { Box } from '@/components/primitives';
-import { Footer, Screen, ScrollContent } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
+import { ScrollContent } from '@/components/scroll-content';
 
 import { CameraPanel } from './camera-panel';
 import { ContentPreview } from './content-preview';

@@ -13,8 +13,8 @@ import { FigureRow } from '@/components/figure-row';
 import { Section } from '@/components/section';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
 import type { PlayerId } from '@/domain/player';
-import type { GetPlayer } from '@/domain/player-initials';
-import type { PlayerOverview, TableStatistics } from '@/domain/statistics';
+import type { GetPlayer } from '@/domain/player-lookup';
+import type { OverallStatistics, PlayerOverview } from '@/domain/statistics';
 import { useFormatters } from '@/i18n/formatters';
 import { statisticsSelectionAtom } from '@/state/statistics';
 
@@ -23,16 +23,16 @@ const ROUND_RECORDS = [
   { key: 'worstRound', icon: TrendingDown },
 ] as const;
 
-interface TableRecordsProps {
-  details: TableStatistics;
+interface OverallRecordsProps {
+  details: OverallStatistics;
   players: PlayerOverview[];
   getPlayer: GetPlayer;
 }
 
-export function TableRecords({ details, players, getPlayer }: TableRecordsProps): ReactElement {
+export function OverallRecords({ details, players, getPlayer }: OverallRecordsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { pushRoute } = useScreenNavigation();
+  const { navigateToRoute } = useScreenNavigation();
   const updateSelection = useSetAtom(statisticsSelectionAtom);
   const { longestStreak, longestGame } = details;
   const bestPlayer = maxBy(players, ({ bestFinalScore }) => bestFinalScore ?? -Infinity);
@@ -47,7 +47,7 @@ export function TableRecords({ details, players, getPlayer }: TableRecordsProps)
             subtitle={describeHolder(bestPlayer.playerId, bestPlayer.bestGameCreatedAt)}
             icon={Trophy}
             figure={{ score: bestPlayer.bestFinalScore }}
-            onPress={() => pushRoute(`/game/${bestPlayer.bestGameId}`)}
+            onPress={() => navigateToRoute(`/game/${bestPlayer.bestGameId}`)}
           />
         )}
         {ROUND_RECORDS.map(({ key, icon }) => {
@@ -60,7 +60,7 @@ export function TableRecords({ details, players, getPlayer }: TableRecordsProps)
                 subtitle={describeHolder(record.playerId, record.createdAt)}
                 icon={icon}
                 figure={{ score: record.delta }}
-                onPress={() => pushRoute(`/game/${record.gameId}?roundId=${record.roundId}`)}
+                onPress={() => navigateToRoute(`/game/${record.gameId}?roundId=${record.roundId}`)}
               />
             )
           );
@@ -80,7 +80,7 @@ export function TableRecords({ details, players, getPlayer }: TableRecordsProps)
             subtitle={formatDate(longestGame.createdAt, 'shortDate')}
             icon={Hourglass}
             figure={String(longestGame.roundCount)}
-            onPress={() => pushRoute(`/game/${longestGame.gameId}`)}
+            onPress={() => navigateToRoute(`/game/${longestGame.gameId}`)}
           />
         )}
       </RowGroup>

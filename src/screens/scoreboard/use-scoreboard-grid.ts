@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-import { useContentWidth } from '@/components/font-fitting';
-import type { GetPlayer } from '@/domain/player-initials';
+import { useContentWidth } from '@/components/use-content-width';
+import type { GetPlayer } from '@/domain/player-lookup';
 import type { Seat } from '@/domain/seating';
 
 import { usePlayerLookup } from '../shared/use-player-lookup';
@@ -11,14 +11,14 @@ import {
   type ScoreboardLayout,
 } from './scoreboard-layout';
 
-/** The columns of the score table. Saving a round leaves this object unchanged. */
-export interface Table {
+/** The columns of the score grid. Saving a round leaves this object unchanged. */
+export interface ScoreboardGrid {
   columnSeats: Seat[];
   layout: ScoreboardLayout;
   getPlayer: GetPlayer;
 }
 
-export function useTable(seats: Seat[]): Table {
+export function useScoreboardGrid(seats: Seat[]): ScoreboardGrid {
   const getPlayer = usePlayerLookup(seats);
   const contentWidth = useContentWidth();
   const { fontScale } = useWindowDimensions();

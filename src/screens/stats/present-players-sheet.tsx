@@ -11,7 +11,7 @@ import { SwitchRow } from '@/components/switch-row';
 import type { Player, PlayerId } from '@/domain/player';
 import { addInitials } from '@/domain/player-initials';
 
-interface TableFilterSheetProps {
+interface PresentPlayersSheetProps {
   players: Player[];
   presentPlayerIds: PlayerId[];
   onChange: (presentPlayerIds: PlayerId[]) => void;
@@ -19,12 +19,12 @@ interface TableFilterSheetProps {
 }
 
 /** Applies the selection on closing, so that no query runs between two switches. */
-export function TableFilterSheet({
+export function PresentPlayersSheet({
   players,
   presentPlayerIds,
   onChange,
   onClose,
-}: TableFilterSheetProps): ReactElement {
+}: PresentPlayersSheetProps): ReactElement {
   const { t } = useTranslation();
   const [selectedIds, setSelectedIds] = useState(presentPlayerIds);
   const applySelection = (): void => {

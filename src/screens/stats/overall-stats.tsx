@@ -6,12 +6,12 @@ import type { StatisticsReport } from '@/state/statistics';
 import { ContractDistributionCard } from './contract-cards';
 import { LeaderboardSection } from './leaderboard-section';
 import { LockedCards } from './locked-cards';
+import { OverallRecords } from './overall-records';
 import { StatTiles } from './stat-tiles';
-import { TableRecords } from './table-records';
 
-export function TableStats({ report }: { report: StatisticsReport }): ReactElement {
+export function OverallStats({ report }: { report: StatisticsReport }): ReactElement {
   const { t } = useTranslation();
-  const { activity, players, tableDetails, getPlayer } = report;
+  const { activity, players, overallDetails, getPlayer } = report;
   return (
     <>
       <StatTiles
@@ -28,10 +28,10 @@ export function TableStats({ report }: { report: StatisticsReport }): ReactEleme
         ]}
       />
       <LeaderboardSection players={players} getPlayer={getPlayer} />
-      {tableDetails ? (
+      {overallDetails ? (
         <>
-          <ContractDistributionCard groups={tableDetails.contractGroups} />
-          <TableRecords details={tableDetails} players={players} getPlayer={getPlayer} />
+          <ContractDistributionCard groups={overallDetails.contractGroups} />
+          <OverallRecords details={overallDetails} players={players} getPlayer={getPlayer} />
         </>
       ) : (
         <LockedCards cardNames={['distribution', 'records']} />
