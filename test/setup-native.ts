@@ -10,6 +10,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// The native module mock of jest-expo lacks performHapticsAsync.
+jest.mock('expo-haptics');
 jest.mock('expo-localization', () => ({
   useLocales: () => [{ languageCode: 'en', regionCode: 'GB' }],
 }));

@@ -5,7 +5,7 @@ import type { Player, PlayerId } from '@/domain/player';
 import { type PlayerWithInitials } from '@/domain/player-initials';
 import { createPlayerLookup } from '@/domain/player-lookup';
 import { getLeaderIds } from '@/domain/ranking';
-import type { SeatState } from '@/domain/seating';
+import { getRemainingPlayerIds, type SeatState } from '@/domain/seating';
 import { getSearchKey } from '@/domain/text';
 
 import { databaseAtom } from './dependencies';

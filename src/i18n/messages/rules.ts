@@ -17,7 +17,7 @@ export const rules = defineMessages({
     toggles: {
       pousseEnabled: {
         title: 'Pousse: doubled round',
-        subtitle: 'If all pass, the next counts ×{{pousseFactor}}',
+        subtitle: 'If all pass, the next counts ×{{pousseFactor}}',
       },
       miseryEnabled: { title: 'Misère', subtitle: '{{miseryValue}} points from each player' },
       fourHanded: { title: 'Always four-handed', subtitle: 'With 5 or more, the dealer sits out' },
@@ -70,7 +70,7 @@ export const rules = defineMessages({
     toggles: {
       pousseEnabled: {
         title: 'Pousse : donne doublée',
-        subtitle: 'Si tous passent, la suivante ×{{pousseFactor}}',
+        subtitle: 'Si tous passent, la suivante ×{{pousseFactor}}',
       },
       miseryEnabled: { title: 'Misère', subtitle: '{{miseryValue}} points de chaque joueur' },
       fourHanded: { title: 'Toujours à quatre', subtitle: 'À 5 ou plus, le donneur est mort' },

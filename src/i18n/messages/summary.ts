@@ -21,7 +21,7 @@ export const summary = defineMessages({
     highlights: {
       title: 'Highlights',
       bestRound: 'Biggest win',
-      worstRound: 'Biggest fall',
+      worstRound: 'Biggest loss',
       mostContracts: 'Took most often',
       longestLead: 'Most rounds in the lead',
     },

@@ -107,7 +107,7 @@ export const transfer = defineMessages({
       invalidSheetMessage: 'Corrigez-la dans votre tableur, puis importez de nouveau le fichier.',
       date: 'Date de la partie',
       rowMode: 'Chaque ligne contient',
-      rowModes: { deltas: 'Les scores de la donne', runningTotals: 'Les totaux cumulés' },
+      rowModes: { deltas: 'Une donne', runningTotals: 'Le total cumulé' },
       totalRow: 'La ligne {{rowNumber}} contient les totaux : elle ne compte pas comme une donne.',
       identical: 'Cette partie est déjà sur ce téléphone.',
       extension_one: 'Cette partie est déjà sur ce téléphone, avec {{count}} donne de moins.',

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { Avatar } from '@/components/avatar';
@@ -16,6 +17,8 @@ import { SPACING } from '@/theme/theme';
 const MAX_CODE_SIZE = 440;
 /** About four modules of the smallest code that a game produces. */
 const QUIET_ZONE_RATIO = 0.07;
+/** In a shorter window, the avatar row would push the code under the footer. */
+const AVATAR_ROW_MIN_WINDOW_HEIGHT = 760;
 
 interface GameCodeCardProps {
   game: Game;
@@ -27,16 +30,19 @@ export function GameCodeCard({ game, code, getPlayer }: GameCodeCardProps): Reac
   const { t } = useTranslation();
   const { formatGameName } = useFormatters();
   const size = Math.min(useContentWidth() - 2 * SPACING.l, MAX_CODE_SIZE);
+  const hasAvatarRow = useWindowDimensions().height >= AVATAR_ROW_MIN_WINDOW_HEIGHT;
   return (
     <Box alignItems="center" gap="s" paddingBottom="s">
       <TitleBlock title={formatGameName(game)} subtitle={describeGameSize(t, game)} />
-      <Box flexDirection="row" marginBottom="xs">
-        {getActivePlayerIds(game.seats).map((playerId) => (
-          <Box key={playerId} style={{ marginHorizontal: -SPACING.xs }}>
-            <Avatar player={getPlayer(playerId)} size={40} ringColor="background" />
-          </Box>
-        ))}
-      </Box>
+      {hasAvatarRow && (
+        <Box flexDirection="row" marginBottom="xs">
+          {getActivePlayerIds(game.seats).map((playerId) => (
+            <Box key={playerId} style={{ marginHorizontal: -SPACING.xs }}>
+              <Avatar player={getPlayer(playerId)} size={40} ringColor="background" />
+            </Box>
+          ))}
+        </Box>
+      )}
       <Box
         accessible
         role="img"

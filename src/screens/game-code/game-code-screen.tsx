@@ -37,7 +37,6 @@ function GameCode({ game }: GameProps): ReactElement {
     <Screen>
       <ScreenHeader title={t('transfer.code.title')} />
       <ScrollContent>
-        {isDense && <Banner message={t('transfer.code.dense')} />}
         {code.ok ? (
           <Box flexGrow={1} justifyContent="center">
             <Box {...captureProps} backgroundColor="background">
@@ -51,6 +50,7 @@ function GameCode({ game }: GameProps): ReactElement {
             message={t('transfer.code.tooLarge')}
           />
         )}
+        {isDense && <Banner message={t('transfer.code.dense')} />}
       </ScrollContent>
       <Footer>
         {(isDense || !code.ok) && (

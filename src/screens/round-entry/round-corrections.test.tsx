@@ -1,4 +1,4 @@
-import { buildDefaultRounds, buildGame, buildRules } from '@test/builders';
+import { appendRounds, buildDefaultRounds, buildGame, buildRules } from '@test/builders';
 import { pressHardwareBack } from '@test/device-events';
 import { renderScoreboard } from '@test/render-app';
 import { getPreviewLabels } from '@test/round-entry-queries';

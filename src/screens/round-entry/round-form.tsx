@@ -79,7 +79,7 @@ export function RoundForm({
             onUpdateDraft={updateDraft}
             onDeleteRound={submission.deleteRound}
           />
-          <ScrollContent isDense revealsEnd={needsOnlyPoints}>
+          <ScrollContent isDense revealsEnd={needsOnlyPoints && draft.points.mode !== 'cards'}>
             {notice}
             {draft.isPassed ? (
               <PassedNotice entry={entry} rules={context.rules} onUpdateDraft={updateDraft} />
