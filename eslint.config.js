@@ -105,6 +105,11 @@ module.exports = defineConfig([
           allowTypeImports: true,
           message: 'Import from a subpath: Metro bundles the whole barrel.',
         })),
+        {
+          name: 'arktype',
+          allowTypeImports: true,
+          message: 'Import from @/domain/arktype, which configures it first.',
+        },
       ],
     },
   },

@@ -222,7 +222,9 @@ describe('PDF', () => {
 
     const [, html] = services.share.sharePdf.mock.lastCall;
     const text = html.replace(/(<[^>]+>|\s)+/g, ' ');
-    expect(text).toContain('Garde lost by 25, taken by Inès +100 +100 −200 Total +100 +100 −200');
+    expect(text).toContain(
+      'Garde lost by 25, taken by Inès · 2 oudlers · 16 points +100 +100 −200 Total +100 +100 −200',
+    );
   });
 
   test('keeps markup in a name as text', async () => {
