@@ -56,6 +56,11 @@ module.exports = defineConfig([
       'unused-imports/no-unused-imports': 'error',
     },
   },
+  // drizzle-kit rewrites this file with each migration.
+  {
+    files: ['src/database/migrations/migrations.js'],
+    rules: { 'simple-import-sort/imports': 'off' },
+  },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],

@@ -6,6 +6,7 @@ import { type AppDriver, createAppDriver } from './app-driver';
 /** Every test that uses `app` fails on a console error, a warning or a request to another origin. */
 export const test = baseTest.extend<{ app: AppDriver }, { previewUrl: string }>({
   previewUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provideFixture) => provideFixture(await startPreviewServer()),
     { scope: 'worker' },
   ],
