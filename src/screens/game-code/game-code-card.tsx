@@ -23,14 +23,21 @@ const AVATAR_ROW_MIN_WINDOW_HEIGHT = 760;
 interface GameCodeCardProps {
   game: Game;
   code: string;
+  /** Omits the avatar row, which leaves its height to the banner of a dense code. */
+  isCompact: boolean;
   getPlayer: GetPlayer;
 }
 
-export function GameCodeCard({ game, code, getPlayer }: GameCodeCardProps): ReactElement {
+export function GameCodeCard({
+  game,
+  code,
+  isCompact,
+  getPlayer,
+}: GameCodeCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatGameName } = useFormatters();
   const size = Math.min(useContentWidth() - 2 * SPACING.l, MAX_CODE_SIZE);
-  const hasAvatarRow = useWindowDimensions().height >= AVATAR_ROW_MIN_WINDOW_HEIGHT;
+  const hasAvatarRow = useWindowDimensions().height >= AVATAR_ROW_MIN_WINDOW_HEIGHT && !isCompact;
   return (
     <Box alignItems="center" gap="s" paddingBottom="s">
       <TitleBlock title={formatGameName(game)} subtitle={describeGameSize(t, game)} />

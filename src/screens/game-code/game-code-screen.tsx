@@ -40,7 +40,12 @@ function GameCode({ game }: GameProps): ReactElement {
         {code.ok ? (
           <Box flexGrow={1} justifyContent="center">
             <Box {...captureProps} backgroundColor="background">
-              <GameCodeCard game={game} code={code.value} getPlayer={getPlayer} />
+              <GameCodeCard
+                game={game}
+                code={code.value}
+                isCompact={isDense}
+                getPlayer={getPlayer}
+              />
             </Box>
           </Box>
         ) : (
