@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { Avatar } from '@/components/avatar';
@@ -17,27 +16,23 @@ import { SPACING } from '@/theme/theme';
 const MAX_CODE_SIZE = 440;
 /** About four modules of the smallest code that a game produces. */
 const QUIET_ZONE_RATIO = 0.07;
-/** In a shorter window, the avatar row would push the code under the footer. */
-const AVATAR_ROW_MIN_WINDOW_HEIGHT = 760;
 
 interface GameCodeCardProps {
   game: Game;
   code: string;
-  /** Omits the avatar row, which leaves its height to the banner of a dense code. */
-  isCompact: boolean;
+  hasAvatarRow: boolean;
   getPlayer: GetPlayer;
 }
 
 export function GameCodeCard({
   game,
   code,
-  isCompact,
+  hasAvatarRow,
   getPlayer,
 }: GameCodeCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatGameName } = useFormatters();
   const size = Math.min(useContentWidth() - 2 * SPACING.l, MAX_CODE_SIZE);
-  const hasAvatarRow = useWindowDimensions().height >= AVATAR_ROW_MIN_WINDOW_HEIGHT && !isCompact;
   return (
     <Box alignItems="center" gap="s" paddingBottom="s">
       <TitleBlock title={formatGameName(game)} subtitle={describeGameSize(t, game)} />

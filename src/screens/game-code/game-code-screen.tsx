@@ -4,6 +4,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
@@ -24,6 +25,8 @@ import { GameCodeCard } from './game-code-card';
 
 /** The capacity of a version 25 code, beyond which its modules get small on a phone screen. */
 const DENSE_CODE_BYTE_COUNT = 1270;
+/** In a shorter window, the avatar row would push the code under the footer. */
+const AVATAR_ROW_MIN_WINDOW_HEIGHT = 760;
 
 function GameCode({ game }: GameProps): ReactElement {
   const { t } = useTranslation();
@@ -33,6 +36,7 @@ function GameCode({ game }: GameProps): ReactElement {
   const getPlayer = usePlayerLookup(game.seats);
   const code = encodeGameCode(game, getPlayer);
   const isDense = code.ok && code.value.length > DENSE_CODE_BYTE_COUNT;
+  const hasAvatarRow = useWindowDimensions().height >= AVATAR_ROW_MIN_WINDOW_HEIGHT && !isDense;
   return (
     <Screen>
       <ScreenHeader title={t('transfer.code.title')} />
@@ -43,7 +47,7 @@ function GameCode({ game }: GameProps): ReactElement {
               <GameCodeCard
                 game={game}
                 code={code.value}
-                isCompact={isDense}
+                hasAvatarRow={hasAvatarRow}
                 getPlayer={getPlayer}
               />
             </Box>
