@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit/object';
+import { mapValues, pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 
 import type { PlayerId } from './player';
@@ -156,9 +156,15 @@ export function replaceDraftPlayer(
 ): RoundDraft {
   const replaceId = (playerId: PlayerId): PlayerId =>
     playerId === oldPlayerId ? newPlayerId : playerId;
-  const { takerId, call, bonuses } = draft;
+  const replaceInLineup = (lineup: Lineup): Lineup => ({
+    dealerPlayerId: replaceId(lineup.dealerPlayerId),
+    dealtPlayerIds: lineup.dealtPlayerIds.map(replaceId),
+    deadPlayerIds: lineup.deadPlayerIds.map(replaceId),
+  });
+  const { lineupCorrection, takerId, call, bonuses } = draft;
   return {
     ...draft,
+    lineupCorrection: lineupCorrection && mapValues(lineupCorrection, replaceInLineup),
     takerId: takerId && replaceId(takerId),
     call: call?.partnerId ? { partnerId: replaceId(call.partnerId) } : call,
     bonuses: { ...bonuses, miseres: bonuses.miseres.map(replaceId) },

@@ -1,14 +1,8 @@
-import { type AppSession, launchApp, readAppState } from '@test/app-session';
+import { type AppSession, launchApp } from '@test/app-session';
 import { buildGame } from '@test/builders';
 import { createTestDatabase } from '@test/test-database';
 
-import { getGameAtom } from './games';
-import {
-  createPlayerAtom,
-  deleteOrArchivePlayerAtom,
-  mergePlayersAtom,
-  savePlayerAtom,
-} from './player-actions';
+import { createPlayerAtom, deleteOrArchivePlayerAtom, savePlayerAtom } from './player-actions';
 import { playerByIdAtom } from './players';
 
 let app: AppSession;
@@ -50,27 +44,4 @@ test('savePlayerAtom lets a profile change the case of its own name', () => {
   app.store.set(savePlayerAtom, { ...getPlayer('hugo'), name: 'HUGO' });
 
   expect(getPlayer('hugo').name).toBe('HUGO');
-});
-
-test('mergePlayersAtom gives the seat and the rounds of the source to the target', () => {
-  app.store.set(mergePlayersAtom, 'hugo', 'alice');
-
-  expect(app.store.get(getGameAtom('game-1'))).toEqual(
-    buildGame({ playerIds: ['camille', 'alice', 'ines', 'leo'], rounds: [{ takerId: 'alice' }] }),
-  );
-});
-
-test('mergePlayersAtom deletes the source profile', () => {
-  app.store.set(mergePlayersAtom, 'hugo', 'alice');
-
-  expect(getPlayer('hugo')).toBeUndefined();
-});
-
-test('mergePlayersAtom returns playersShareGame and changes nothing when both have a seat in one game', () => {
-  const initialState = readAppState(app);
-
-  const result = app.store.set(mergePlayersAtom, 'hugo', 'ines');
-
-  expect(result).toEqual({ ok: false, error: { kind: 'playersShareGame' } });
-  expect(readAppState(app)).toEqual(initialState);
 });

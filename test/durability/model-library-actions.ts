@@ -1,11 +1,8 @@
 import { SAMPLE_PLAYERS } from '@dev/fixtures/sample-players';
 
 import { gameSetupAtom, startGameAtom, startRematchAtom } from '@/state/game-setup';
-import {
-  createPlayerAtom,
-  deleteOrArchivePlayerAtom,
-  mergePlayersAtom,
-} from '@/state/player-actions';
+import { createPlayerAtom, deleteOrArchivePlayerAtom } from '@/state/player-actions';
+import { mergePlayersAtom } from '@/state/player-merge';
 import { playersAtom } from '@/state/players';
 import { updateSettingsAtom } from '@/state/settings';
 

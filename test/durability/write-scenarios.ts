@@ -24,9 +24,9 @@ import { getGameAtom } from '@/state/games';
 import {
   createPlayerAtom,
   deleteOrArchivePlayerAtom,
-  mergePlayersAtom,
   savePlayerAtom,
 } from '@/state/player-actions';
+import { mergePlayersAtom } from '@/state/player-merge';
 import { playerByIdAtom } from '@/state/players';
 import { planRestoreAtom, restoreBackupAtom } from '@/state/restore';
 import { deleteRoundAtom, type RoundTarget, saveRoundAtom } from '@/state/round-actions';

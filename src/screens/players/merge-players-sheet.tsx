@@ -8,7 +8,7 @@ import { MenuSheet } from '@/components/menu-sheet';
 import { useToast } from '@/components/toast';
 import type { Player } from '@/domain/player';
 import { addInitials } from '@/domain/player-initials';
-import { mergePlayersAtom } from '@/state/player-actions';
+import { mergePlayersAtom } from '@/state/player-merge';
 import { playersAtom } from '@/state/players';
 
 export function MergePlayersSheet({
