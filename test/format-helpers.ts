@@ -5,6 +5,7 @@ import type { Game } from '@/domain/game';
 import { mapGamePlayerIds } from '@/domain/game-corrections';
 import type { GameTransfer } from '@/domain/game-transfer';
 import type { Player } from '@/domain/player';
+import { getPlayingDayStart } from '@/domain/playing-day';
 import { calculateTotals } from '@/domain/ranking';
 
 export function encodeText(text: string) {
@@ -24,13 +25,19 @@ export function replaceIdsWithNames({ game, players }: GameTransfer): Game {
   return mapGamePlayerIds(game, (playerId) => players.find(({ id }) => id === playerId).name);
 }
 
-/** No format carries a round's id or its time of day. */
+/** No format encodes a round's id. */
+export function omitRoundIds(game: Game) {
+  return { ...game, rounds: game.rounds.map((round) => omit(round, ['id'])) };
+}
+
+/** Of a round's time, a code or game file carries only the date and the playing day. */
 export function omitRoundIdsAndTimes(game: Game) {
-  const rounds = game.rounds.map((round) => ({
-    ...omit(round, ['id']),
-    createdAt: startOfDay(round.createdAt).getTime(),
+  const rounds = game.rounds.map(({ createdAt, ...round }) => ({
+    ...round,
+    date: startOfDay(createdAt),
+    playingDayStart: getPlayingDayStart(createdAt),
   }));
-  return { ...game, rounds };
+  return omitRoundIds({ ...game, rounds });
 }
 
 export function getTotalsByName(transfer: GameTransfer) {

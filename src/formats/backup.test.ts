@@ -1,6 +1,6 @@
 import { SAMPLE_PLAYERS } from '@dev/fixtures/sample-players';
 import { buildGame, buildRules, GAME_START_TIME } from '@test/builders';
-import { decodeText, encodeText, omitRoundIdsAndTimes } from '@test/format-helpers';
+import { decodeText, encodeText, omitRoundIds } from '@test/format-helpers';
 import { ARBITRARY_PLAYERS, gameArbitrary } from '@test/game-arbitrary';
 import { buildLargestGame } from '@test/largest-game';
 import { jsonMutationArbitrary } from '@test/mutation-arbitraries';
@@ -30,7 +30,7 @@ async function decodeBackupText(text: string): Promise<Backup> {
   return unwrapResult(await decodeImportFile(encodeText(text))).backup;
 }
 
-test('a backup decodes to the same games, with their id, sourceGameId and updatedAt', async () => {
+test('a backup decodes to the same games, with their id, sourceGameId and timestamps', async () => {
   await fc.assert(
     fc.asyncProperty(gameArbitrary, async (game) => {
       const games = [game, { ...game, id: 'copy', sourceGameId: game.id, updatedAt: 42 }];
@@ -39,7 +39,7 @@ test('a backup decodes to the same games, with their id, sourceGameId and update
         await encodeBackupText({ players: ARBITRARY_PLAYERS, games }),
       );
 
-      expect(backup.games.map(omitRoundIdsAndTimes)).toEqual(games.map(omitRoundIdsAndTimes));
+      expect(backup.games.map(omitRoundIds)).toEqual(games.map(omitRoundIds));
     }),
   );
 });
@@ -81,7 +81,8 @@ test.each([
   ['a repeated player id', (json) => json.players.push({ ...json.players[0], name: 'Zoé' })],
   ['a repeated name', (json) => json.players.push({ ...json.players[0], id: 'zoe' })],
   ['a repeated game id', (json) => json.games.push(json.games[0])],
-  ['an invalid round', (json) => json.games[0].payload.rounds.push([0, 9])],
+  ['an invalid round', (json) => json.games[0].payload.rounds.fill([0, 9])],
+  ['a missing round time', (json) => json.games[0].roundTimes.pop()],
   ['no settings', (json) => delete json.settings],
 ])('decodeBackup returns damagedFile for %s', async (_description, mutateJson) => {
   const json = JSON.parse(await encodeBackupText());

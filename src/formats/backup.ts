@@ -1,4 +1,4 @@
-import { keyBy } from 'es-toolkit/array';
+import { keyBy, zipWith } from 'es-toolkit/array';
 
 import { type } from '@/domain/arktype';
 import { mapInBatches } from '@/domain/batching';
@@ -16,7 +16,13 @@ import { FORMAT_VERSION, idSchema, timestampSchema } from './payload-schema';
 
 export const BACKUP_FORMAT = 'tarot-backup';
 
-const gameEntrySchema = type({ id: idSchema, updatedAt: timestampSchema, payload: 'unknown' });
+const gameEntrySchema = type({
+  id: idSchema,
+  updatedAt: timestampSchema,
+  /** The payload has each round's day only, and statistics order rounds by their exact time. */
+  roundTimes: timestampSchema.array(),
+  payload: 'unknown',
+});
 
 const backupSchema = type({
   format: type.unit(BACKUP_FORMAT),
@@ -45,6 +51,7 @@ export async function encodeBackup({
   const gameEntries = await mapInBatches(games, (game) => ({
     id: game.id,
     updatedAt: game.updatedAt,
+    roundTimes: game.rounds.map((round) => round.createdAt),
     payload: encodeGamePayload(game, createPlayerLookup(game.seats, playerById)),
   }));
   const content = {
@@ -59,7 +66,7 @@ export async function encodeBackup({
 }
 
 function decodeGameEntry(
-  { id, updatedAt, payload }: typeof gameEntrySchema.infer,
+  { id, updatedAt, roundTimes, payload }: typeof gameEntrySchema.infer,
   playerIds: Set<PlayerId>,
 ): Result<Game, GamePayloadError> {
   const transfer = decodeGamePayload(payload);
@@ -67,9 +74,13 @@ function decodeGameEntry(
     return transfer;
   }
   const { game } = transfer.value;
-  return game.seats.every(({ playerId }) => playerIds.has(playerId))
-    ? createSuccess({ ...game, id, sourceGameId: game.id === id ? null : game.id, updatedAt })
-    : createFailure({ kind: 'damagedFile' });
+  const hasEveryProfile = game.seats.every(({ playerId }) => playerIds.has(playerId));
+  if (!hasEveryProfile || roundTimes.length !== game.rounds.length) {
+    return createFailure({ kind: 'damagedFile' });
+  }
+  const rounds = zipWith(game.rounds, roundTimes, (round, createdAt) => ({ ...round, createdAt }));
+  const sourceGameId = game.id === id ? null : game.id;
+  return createSuccess({ ...game, id, sourceGameId, updatedAt, rounds });
 }
 
 export async function decodeBackup(json: unknown): Promise<Result<Backup, GamePayloadError>> {

@@ -37,9 +37,29 @@ test('decodeGamePayload accepts a game dated before 1970 and resumed over a cent
 
   expect(transfer.game).toMatchObject({
     createdAt,
-    rounds: [{ createdAt: new Date(2027, 0, 9).getTime() }],
+    rounds: [{ createdAt: new Date(2027, 0, 9, 5).getTime() }],
   });
 });
+
+test.each([
+  ['2027-01-09T20:00', '2027-01-09T23:30', '2027-01-09T20:00'],
+  ['2027-01-09T20:00', '2027-01-10T01:30', '2027-01-10T00:00'],
+  ['2027-01-09T20:00', '2027-01-10T14:30', '2027-01-10T05:00'],
+  ['2027-01-10T01:00', '2027-01-10T01:30', '2027-01-10T01:00'],
+  ['2027-01-10T01:00', '2027-01-10T14:30', '2027-01-10T05:00'],
+])(
+  'in a game started at %s, the round time %s decodes to %s',
+  (startTime, roundTime, expectedTime) => {
+    const game = buildGame({
+      createdAt: Date.parse(startTime),
+      rounds: [{ createdAt: Date.parse(roundTime) }],
+    });
+
+    const transfer = unwrapResult(decodeGamePayload(encodeGamePayload(game, getProfile)));
+
+    expect(transfer.game.rounds[0].createdAt).toBe(Date.parse(expectedTime));
+  },
+);
 
 test.each([
   ['no players', { players: [] }],

@@ -22,6 +22,7 @@ const roundContextSchema = type({
   'x?': seatListSchema,
   'r?': indexSchema,
   'y?': '-1000000 <= number.integer <= 1000000',
+  'n?': '0 | 1',
 });
 
 const encodedRoundSchema = type([roundContextSchema.or('0'), '...', '(number.integer | null)[]']);

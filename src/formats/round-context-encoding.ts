@@ -1,11 +1,13 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 import { pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { MAX_DEALT_PLAYER_COUNT } from '@/domain/limits';
 import type { PlayerId } from '@/domain/player';
+import { isOvernight, PLAYING_DAY_START_HOUR } from '@/domain/playing-day';
 import { getParticipantIds, type UnscoredRound } from '@/domain/round';
 import { createActiveSeats, createLineup, getNextDealerId } from '@/domain/seating';
 
@@ -53,6 +55,7 @@ function encodeAllFields(
     x: fields.deadPlayerIds.map(getSeatIndex),
     r: fields.ruleSetRevisionId,
     y: differenceInCalendarDays(fields.createdAt, gameCreatedAt),
+    n: isOvernight(fields.createdAt) ? 1 : 0,
   };
 }
 
@@ -81,6 +84,19 @@ export function encodeRoundContext(
   return Object.keys(differences).length > 0 ? differences : 0;
 }
 
+/** The earliest time that the fields allow, so that a round recorded afterwards sorts later. */
+function decodeRoundTime(
+  gameCreatedAt: number,
+  dayOffset: number,
+  isRoundOvernight: boolean,
+): number {
+  if (dayOffset === 0 && isRoundOvernight === isOvernight(gameCreatedAt)) {
+    return gameCreatedAt;
+  }
+  const date = startOfDay(addDays(gameCreatedAt, dayOffset));
+  return setHours(date, isRoundOvernight ? 0 : PLAYING_DAY_START_HOUR).getTime();
+}
+
 export function decodeRoundContext(
   context: RoundContext | 0,
   previousRound: UnscoredRound | undefined,
@@ -92,6 +108,7 @@ export function decodeRoundContext(
     x: deadIndexes,
     r: ruleSetRevisionId,
     y: dayOffset,
+    n: overnightFlag,
   } = { ...predictContext(previousRound, scope), ...(context || {}) };
   const getPlayerId = (seatIndex: number): PlayerId => getItemAt(scope.playerIds, seatIndex);
   return {
@@ -99,10 +116,6 @@ export function decodeRoundContext(
     dealtPlayerIds: dealtIndexes.map(getPlayerId),
     deadPlayerIds: deadIndexes.map(getPlayerId),
     ruleSetRevisionId,
-    // Midnight keeps the round before any that is recorded later on the same day.
-    createdAt:
-      dayOffset === 0
-        ? scope.gameCreatedAt
-        : startOfDay(addDays(scope.gameCreatedAt, dayOffset)).getTime(),
+    createdAt: decodeRoundTime(scope.gameCreatedAt, dayOffset, overnightFlag === 1),
   };
 }

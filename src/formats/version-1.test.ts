@@ -131,7 +131,7 @@ describe.each([
         miseres: ['=1+1', '=1+1', 'A, "B"'],
       },
       { dealerPlayerId: '=1+1', deadPlayerIds: ['Total'], chelem: 'unannouncedMade' },
-      { ruleSetRevisionId: 2, createdAt: new Date(2027, 0, 16).getTime() },
+      { ruleSetRevisionId: 2, createdAt: new Date(2027, 0, 16, 5).getTime() },
       { kind: 'imported', dealerPlayerId: null, takerId: null, contract: null },
       { kind: 'imported', dealerPlayerId: 'Camille', takerId: 'Total', takerPoints: 45 },
     ]);
@@ -174,6 +174,12 @@ describe('backup.json', () => {
       pointsMode: 'margin',
       scoreboardMode: 'runningTotals',
     });
+  });
+
+  test('has the exact time of a round', async () => {
+    const { game } = await decodeFirstBackupGame();
+
+    expect(game.rounds[0].createdAt).toBe(Date.parse('2027-01-09T20:10'));
   });
 
   test('has an archived profile', async () => {

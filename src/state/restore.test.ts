@@ -2,7 +2,7 @@ import { SAMPLE_PLAYERS } from '@dev/fixtures/sample-players';
 import type { Fixture } from '@dev/fixtures/seed-database';
 import { type AppSession, readAppState, relaunchSession } from '@test/app-session';
 import { appendRounds, buildGame, buildRules } from '@test/builders';
-import { decodeText, omitRoundIdsAndTimes } from '@test/format-helpers';
+import { decodeText, omitRoundIds } from '@test/format-helpers';
 import { ARBITRARY_PLAYERS, gameArbitrary } from '@test/game-arbitrary';
 import { getLastSharedFile } from '@test/test-services';
 import { launchSeededApp, listTakerPoints, pickFile } from '@test/transfer-actions';
@@ -75,9 +75,9 @@ test('after a reinstall, a restore yields equal games, players and settings', as
       await restoreFile(session, await createBackupFile(fixture));
 
       const state = readAppState(await relaunchSession(session));
-      expect({ ...state, games: state.games.map(omitRoundIdsAndTimes) }).toEqual({
+      expect({ ...state, games: state.games.map(omitRoundIds) }).toEqual({
         ...expectedState,
-        games: expectedState.games.map(omitRoundIdsAndTimes),
+        games: expectedState.games.map(omitRoundIds),
       });
     }),
     { numRuns: 10 },

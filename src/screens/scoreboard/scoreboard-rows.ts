@@ -1,7 +1,8 @@
-import { endOfDay } from 'date-fns/endOfDay';
+import { addDays } from 'date-fns/addDays';
 
 import type { Game } from '@/domain/game';
 import type { PlayerId } from '@/domain/player';
+import { getPlayingDayStart } from '@/domain/playing-day';
 import { calculateRunningTotals, calculateTotals } from '@/domain/ranking';
 import type { Round } from '@/domain/round';
 import type { Settings } from '@/domain/settings';
@@ -12,26 +13,34 @@ export type ScoreboardRow =
   | { kind: 'round'; key: string; round: Round; roundNumber: number; scores: RowScores }
   | { kind: 'subtotal'; key: string; timestamp: number; scores: RowScores };
 
-function splitRoundsByDay(rounds: Round[]): { endTimestamp: number; rounds: Round[] }[] {
-  const days: { endTimestamp: number; rounds: Round[] }[] = [];
+interface PlayingDay {
+  startTime: number;
+  /** Exclusive. */
+  endTime: number;
+  rounds: Round[];
+}
+
+function splitRoundsByDay(rounds: Round[]): PlayingDay[] {
+  const days: PlayingDay[] = [];
   for (const round of rounds) {
     const lastDay = days.at(-1);
-    if (lastDay && round.createdAt <= lastDay.endTimestamp) {
+    if (lastDay && round.createdAt < lastDay.endTime) {
       lastDay.rounds.push(round);
     } else {
-      days.push({ endTimestamp: endOfDay(round.createdAt).getTime(), rounds: [round] });
+      const startTime = getPlayingDayStart(round.createdAt);
+      days.push({ startTime, endTime: addDays(startTime, 1).getTime(), rounds: [round] });
     }
   }
   return days;
 }
 
-/** One row per round, oldest first. A game of several days has a subtotal after each day. */
+/** One row per round, oldest first. A game of several playing days has a subtotal after each. */
 export function buildScoreboardRows(game: Game, mode: Settings['scoreboardMode']): ScoreboardRow[] {
   const runningTotals = mode === 'runningTotals' ? calculateRunningTotals(game) : [];
   const days = splitRoundsByDay(game.rounds);
   const rows: ScoreboardRow[] = [];
   let roundIndex = 0;
-  for (const { endTimestamp, rounds } of days) {
+  for (const { startTime, rounds } of days) {
     for (const round of rounds) {
       const scores = runningTotals[roundIndex] ?? round.deltas;
       roundIndex += 1;
@@ -40,7 +49,7 @@ export function buildScoreboardRows(game: Game, mode: Settings['scoreboardMode']
     if (days.length > 1) {
       const totals = calculateTotals({ seats: game.seats, rounds });
       const scores = Object.fromEntries(totals.map(({ playerId, total }) => [playerId, total]));
-      rows.push({ kind: 'subtotal', key: String(endTimestamp), timestamp: endTimestamp, scores });
+      rows.push({ kind: 'subtotal', key: String(startTime), timestamp: startTime, scores });
     }
   }
   return rows;
