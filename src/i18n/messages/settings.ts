@@ -23,21 +23,25 @@ export const settings = defineMessages({
     data: 'Your data',
     help: 'Help',
     about: {
-      title: 'About',
+      title: 'About and privacy',
       version: 'Version {{version}}',
-      storageTitle: 'What is stored, and where',
+      privacyPolicy: 'Privacy policy',
       local: {
-        title: 'On this phone',
+        title: 'No data is collected',
         message:
-          'Players, games, settings and whether Premium is unlocked. There is no account, advertising or analytics.',
+          'Players, games and settings stay on this phone until you delete them or the app. There is no account, advertising or analytics.',
       },
       systemBackup: {
-        title: 'In your phone’s own backup',
+        title: 'Your phone’s own backup',
         message:
           'If iCloud or Google backup is on, it includes these data, so that a lost phone does not lose your games. You control it in the system settings.',
       },
+      sharing: {
+        title: 'Camera and sharing',
+        message: 'The camera only reads QR codes. A game is sent only when you share it.',
+      },
       store: {
-        title: 'At the app store',
+        title: 'Purchase',
         message: 'The store handles the Premium purchase. It receives nothing about your games.',
       },
       licenses: 'Open-source licences',
@@ -65,21 +69,26 @@ export const settings = defineMessages({
     data: 'Vos données',
     help: 'Aide',
     about: {
-      title: 'À propos',
+      title: 'À propos et vie privée',
       version: 'Version {{version}}',
-      storageTitle: 'Ce qui est conservé, et où',
+      privacyPolicy: 'Politique de confidentialité',
       local: {
-        title: 'Sur ce téléphone',
+        title: 'Aucune donnée collectée',
         message:
-          'Les joueurs, les parties, les réglages et l’état de Premium. Ni compte, ni publicité, ni mesure d’audience.',
+          'Joueurs, parties et réglages restent sur ce téléphone jusqu’à leur suppression ou celle de l’application. Ni compte, ni publicité, ni mesure d’audience.',
       },
       systemBackup: {
-        title: 'Dans la sauvegarde du téléphone',
+        title: 'Sauvegarde du téléphone',
         message:
           'Si la sauvegarde iCloud ou Google est activée, elle inclut ces données : un téléphone perdu ne fait pas perdre vos parties. Vous la gérez dans les réglages du système.',
       },
+      sharing: {
+        title: 'Appareil photo et partage',
+        message:
+          'L’appareil photo ne sert qu’à lire les codes QR. Une partie n’est envoyée que si vous la partagez.',
+      },
       store: {
-        title: 'Dans la boutique',
+        title: 'Achat',
         message: 'La boutique gère l’achat de Premium. Elle ne reçoit rien de vos parties.',
       },
       licenses: 'Licences des logiciels libres',

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Scale from 'lucide-react-native/icons/scale';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
@@ -16,9 +17,10 @@ import { ScrollContent } from '@/components/scroll-content';
 import { Section } from '@/components/section';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
 
-const STORAGE_LOCATIONS = [
+const PRIVACY_TOPICS = [
   { key: 'local', icon: Smartphone },
   { key: 'systemBackup', icon: Cloud },
+  { key: 'sharing', icon: ScanLine },
   { key: 'store', icon: Store },
 ] as const;
 
@@ -36,9 +38,9 @@ export function AboutScreen(): ReactElement {
             {t('settings.about.version', { version: Constants.expoConfig?.version })}
           </Text>
         </Box>
-        <Section title={t('settings.about.storageTitle')}>
+        <Section title={t('settings.about.privacyPolicy')}>
           <RowGroup>
-            {STORAGE_LOCATIONS.map(({ key, icon }) => (
+            {PRIVACY_TOPICS.map(({ key, icon }) => (
               <ListRow
                 key={key}
                 icon={icon}
