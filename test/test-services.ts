@@ -4,10 +4,7 @@ import { BackHandler, View } from 'react-native';
 
 import type { TestDatabase } from './test-database';
 
-/**
- * `fireEvent(screen.getByLabelText('Camera'), 'scan', code)` scans a code, and
- * `fireEvent(screen.getByLabelText(label), 'change', timestamp)` picks a date.
- */
+/** `scanCode` operates the `QrScanner` stand-in, and `pickDate` the `DatePicker` stand-in. */
 export function createTestServices(database: TestDatabase, storeScenario?: string) {
   return {
     appearance: { applyDarkMode: jest.fn(), getDynamicColor: jest.fn(() => null) },
@@ -21,6 +18,10 @@ export function createTestServices(database: TestDatabase, storeScenario?: strin
     database: database.service,
     files: { pickFile: jest.fn(async () => null) },
     purchase: createFakePurchaseService(storeScenario),
+    screenReader: {
+      announceForAccessibilityWithOptions: jest.fn(),
+      sendAccessibilityEvent: jest.fn(),
+    },
     share: {
       shareFile: jest.fn(),
       sharePdf: jest.fn(),

@@ -10,7 +10,7 @@ import { playErrorHaptic } from './haptics';
 import { Icon } from './icon';
 import { Box, Text } from './primitives';
 import { type Tone, TONE_COLORS } from './tone';
-import { useAnnouncement } from './use-announcement';
+import { useAnnouncement } from './use-screen-reader';
 
 interface BannerProps {
   message: string;

@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit/array';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { formatScore } from '@/i18n/formatters';
@@ -14,6 +14,8 @@ import { useContentWidth } from './use-content-width';
 
 /** The screen's margins, and the card's padding and border. */
 const HORIZONTAL_INSETS = 4 * SPACING.l + 2;
+
+const MIN_DRAG_DISTANCE = 12;
 
 interface ChartCardProps {
   title: string;
@@ -37,8 +39,18 @@ export function ChartCard({
 }: ChartCardProps): ReactElement {
   const geometry = calculateChartGeometry(series, useContentWidth() - HORIZONTAL_INSETS, minHeight);
   const [pointIndex, setPointIndex] = useState<number | null>(null);
+  const touchStartXRef = useRef(0);
   const selectPoint = ({ nativeEvent }: GestureResponderEvent): void =>
     setPointIndex(Math.round(geometry.scaleX.invert(nativeEvent.locationX)));
+  // A touch that only moves vertically is a scroll, and selects nothing.
+  const handleMove = (event: GestureResponderEvent): void => {
+    if (
+      pointIndex !== null ||
+      Math.abs(event.nativeEvent.pageX - touchStartXRef.current) > MIN_DRAG_DISTANCE
+    ) {
+      selectPoint(event);
+    }
+  };
   return (
     <Card title={title} accessory={pointIndex === null ? caption : getPointLabel(pointIndex)}>
       <View
@@ -46,8 +58,11 @@ export function ChartCard({
         role="img"
         aria-label={description}
         onStartShouldSetResponder={() => true}
-        onResponderGrant={selectPoint}
-        onResponderMove={selectPoint}
+        onResponderGrant={({ nativeEvent }) => {
+          touchStartXRef.current = nativeEvent.pageX;
+        }}
+        onResponderMove={handleMove}
+        onResponderRelease={selectPoint}
         style={styles.touchArea}
       >
         <LineChart geometry={geometry} />

@@ -10,6 +10,7 @@ import Animated, {
 interface EntranceProps extends ViewProps {
   fromOffsetY?: number;
   fromScale?: number;
+  fromOpacity?: number;
   durationMs?: number;
   /** The animation plays again whenever this changes. */
   replayKey?: number;
@@ -19,6 +20,7 @@ interface EntranceProps extends ViewProps {
 export function Entrance({
   fromOffsetY = 0,
   fromScale = 1,
+  fromOpacity = 1,
   durationMs = 240,
   replayKey,
   style,
@@ -30,6 +32,7 @@ export function Entrance({
     remainingRatio.set(withTiming(0, { duration: durationMs, easing: Easing.out(Easing.cubic) }));
   }, [remainingRatio, durationMs, replayKey]);
   const animatedStyle = useAnimatedStyle(() => ({
+    opacity: 1 + (fromOpacity - 1) * remainingRatio.get(),
     transform: [
       { translateY: fromOffsetY * remainingRatio.get() },
       { scale: 1 + (fromScale - 1) * remainingRatio.get() },

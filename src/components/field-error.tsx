@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Text } from './primitives';
-import { useAnnouncement } from './use-announcement';
+import { useAnnouncement } from './use-screen-reader';
 
 export function FieldError({ message }: { message: string }): ReactElement {
   useAnnouncement(message);

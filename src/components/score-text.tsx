@@ -11,15 +11,22 @@ interface ScoreTextProps {
   fontSize?: number;
   /** Defaults to the colour of the score's sign. */
   color?: ThemeColor;
+  allowFontScaling?: boolean;
 }
 
-export function ScoreText({ score, fontSize = 20, color }: ScoreTextProps): ReactElement {
+export function ScoreText({
+  score,
+  fontSize = 20,
+  color,
+  allowFontScaling,
+}: ScoreTextProps): ReactElement {
   return (
     <Text
       variant="score"
       fontSize={fontSize}
       color={color ?? TONE_COLORS[getScoreTone(score)].foreground}
       {...FITTED_TEXT_PROPS}
+      allowFontScaling={allowFontScaling}
       style={{ flexShrink: 0 }}
     >
       {formatScore(score)}

@@ -1,5 +1,5 @@
 import { omit } from 'es-toolkit/object';
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import {
   createContext,
   type Dispatch,
@@ -8,6 +8,7 @@ import {
   type ReactNode,
   type SetStateAction,
   use,
+  useEffect,
   useId,
   useLayoutEffect,
   useState,
@@ -20,6 +21,18 @@ type SheetById = Record<string, ReactNode>;
 
 const SetSheetsContext = createContext<Dispatch<SetStateAction<SheetById>> | null>(null);
 
+/** iOS's swipe would remove the screen from under an open sheet. */
+function useSwipeBackLock(isLocked: boolean): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (!isLocked) {
+      return undefined;
+    }
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation, isLocked]);
+}
+
 /**
  * Draws the sheets of one stack screen above it and above its tab bar. Sheets are ordinary views:
  * iOS cannot present a native `Modal` while another one is being dismissed.
@@ -28,6 +41,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const [sheetById, setSheetById] = useState<SheetById>({});
   const isFocused = useIsFocused();
   const sheets = Object.entries(sheetById);
+  useSwipeBackLock(sheets.length > 0);
   return (
     <SetSheetsContext value={setSheetById}>
       <Box flex={1} collapsable={false} aria-hidden={sheets.length > 0}>

@@ -1,6 +1,6 @@
 import { type ReactElement, type Ref, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { type DisplayableError, getErrorMessage } from '@/i18n/error-message';
 import { FONT_FAMILIES } from '@/theme/fonts';
@@ -29,6 +29,9 @@ export function Input({ label, isInvalid = false, style, ...props }: InputProps)
       maxFontSizeMultiplier={1.6}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
+      // Android would paint this colour, opaque, behind selected text.
+      selectionColor={Platform.select({ ios: colors.accent })}
       {...props}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}

@@ -1,4 +1,4 @@
-import { BackHandler, Linking } from 'react-native';
+import { AccessibilityInfo, BackHandler, Linking } from 'react-native';
 
 import type { Services } from '@/services/services';
 
@@ -16,6 +16,7 @@ export const deviceServices: Omit<Services, 'purchase'> = {
   camera: cameraService,
   database: databaseService,
   files: fileService,
+  screenReader: AccessibilityInfo,
   share: shareService,
   DatePicker,
   openSystemSettings: () => void Linking.openSettings(),

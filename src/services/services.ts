@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { BackHandler } from 'react-native';
+import type { AccessibilityInfo, BackHandler } from 'react-native';
 
 import type { AppearanceService } from './appearance-service';
 import type { CameraService } from './camera-service';
@@ -17,6 +17,10 @@ export interface Services {
   database: DatabaseService;
   files: FileService;
   purchase: PurchaseService;
+  screenReader: Pick<
+    typeof AccessibilityInfo,
+    'announceForAccessibilityWithOptions' | 'sendAccessibilityEvent'
+  >;
   share: ShareService;
   DatePicker: ComponentType<DatePickerProps>;
   openSystemSettings: () => void;

@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { BackButtonContext } from '@/components/use-back-handler';
+import { ScreenReaderContext } from '@/components/use-screen-reader';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import type { Services } from '@/services/services';
 import { effectiveThemeAtom } from '@/state/entitlement';
@@ -48,22 +49,23 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
   if (!startup || (!areFontsLoaded && !fontError)) {
     return null;
   }
-  if (!startup.ok) {
-    return (
-      <AppearanceProvider settings={DEFAULT_SETTINGS} appearance={services.appearance}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <FailureScreen
-            {...startup.error}
-            services={services}
-            onRetry={() => setAttemptCount(attemptCount + 1)}
-          />
-        </SafeAreaProvider>
-      </AppearanceProvider>
-    );
-  }
   return (
-    <Provider store={startup.value}>
-      <StartedApp services={services}>{children}</StartedApp>
-    </Provider>
+    <ScreenReaderContext value={services.screenReader}>
+      {startup.ok ? (
+        <Provider store={startup.value}>
+          <StartedApp services={services}>{children}</StartedApp>
+        </Provider>
+      ) : (
+        <AppearanceProvider settings={DEFAULT_SETTINGS} appearance={services.appearance}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <FailureScreen
+              {...startup.error}
+              services={services}
+              onRetry={() => setAttemptCount(attemptCount + 1)}
+            />
+          </SafeAreaProvider>
+        </AppearanceProvider>
+      )}
+    </ScreenReaderContext>
   );
 }

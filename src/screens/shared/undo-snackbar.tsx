@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Box, FITTED_TEXT_PROPS, Text } from '@/components/primitives';
 import { useToast } from '@/components/toast';
 import { Touchable } from '@/components/touchable';
-import { useAnnouncement } from '@/components/use-announcement';
+import { useAnnouncement } from '@/components/use-screen-reader';
 import { type UndoableAction, type UndoSnapshot, undoSnapshotAtom } from '@/state/commit';
 import { restoreGameSnapshotAtom } from '@/state/game-actions';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/theme';

@@ -16,14 +16,15 @@ export const PODIUM_SIZE = 3;
 const STEP_WIDTH = 102;
 const STEP_HEIGHTS = [88, 68, 56];
 
-interface PodiumProps {
+export interface RankingProps {
   ranking: RankedPlayer[];
   getPlayer: GetPlayer;
-  isAnimated: boolean;
+  /** A shared image has no animation, and ignores the system text size. */
+  isImage?: boolean;
 }
 
 /** The first three of `ranking`. Tied players have steps of equal height and colour. */
-export function Podium({ ranking, getPlayer, isAnimated }: PodiumProps): ReactElement {
+export function Podium({ ranking, getPlayer, isImage }: RankingProps): ReactElement {
   const { t } = useTranslation();
   const [first, second, third] = ranking;
   return (
@@ -52,7 +53,7 @@ export function Podium({ ranking, getPlayer, isAnimated }: PodiumProps): ReactEl
             role="group"
             aria-label={`${rankText}, ${player.name}, ${totalText}`}
 
-            fromOffsetY={isAnimated ? 48 : 0}
+            fromOffsetY={isImage ? 0 : 48}
             durationMs={650 - 120 * rank}
             style={styles.column}
           >
@@ -71,6 +72,7 @@ export function Podium({ ranking, getPlayer, isAnimated }: PodiumProps): ReactEl
               textAlign="center"
               {...FITTED_TEXT_PROPS}
               numberOfLines={2}
+              allowFontScaling={!isImage}
             >
               {player.name}
             </Text>

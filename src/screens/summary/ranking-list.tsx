@@ -5,17 +5,11 @@ import { Avatar } from '@/components/avatar';
 import { RowGroup } from '@/components/card';
 import { Box, Text } from '@/components/primitives';
 import { ScoreText } from '@/components/score-text';
-import type { GetPlayer } from '@/domain/player-lookup';
-import type { RankedPlayer } from '@/domain/ranking';
 import { formatScore } from '@/i18n/formatters';
 
-export function RankingList({
-  ranking,
-  getPlayer,
-}: {
-  ranking: RankedPlayer[];
-  getPlayer: GetPlayer;
-}): ReactElement | null {
+import type { RankingProps } from './podium';
+
+export function RankingList({ ranking, getPlayer, isImage }: RankingProps): ReactElement | null {
   const { t } = useTranslation();
   if (ranking.length === 0) {
     return null;
@@ -38,15 +32,17 @@ export function RankingList({
             paddingVertical="s"
           >
             <Box minWidth={26}>
-              <Text variant="caption">{rankText}</Text>
+              <Text variant="caption" allowFontScaling={!isImage}>
+                {rankText}
+              </Text>
             </Box>
             <Avatar player={player} size={28} isLeader={rank === 1} />
             <Box flex={1}>
-              <Text variant="bodyStrong" fontSize={15}>
+              <Text variant="bodyStrong" fontSize={15} allowFontScaling={!isImage}>
                 {player.name}
               </Text>
             </Box>
-            <ScoreText score={total} fontSize={19} />
+            <ScoreText score={total} fontSize={19} allowFontScaling={!isImage} />
           </Box>
         );
       })}

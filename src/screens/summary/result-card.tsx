@@ -48,10 +48,10 @@ export function ResultCard({ game, width }: { game: Game; width: number }): Reac
           </Box>
           <OudlerFan width={78} />
         </Box>
-        <Podium ranking={ranking} getPlayer={getPlayer} isAnimated={false} />
+        <Podium ranking={ranking} getPlayer={getPlayer} isImage />
       </Box>
       <Box padding="m" gap="m">
-        <RankingList ranking={ranking.slice(PODIUM_SIZE)} getPlayer={getPlayer} />
+        <RankingList ranking={ranking.slice(PODIUM_SIZE)} getPlayer={getPlayer} isImage />
         <LineChart geometry={chartGeometry} />
       </Box>
     </Box>

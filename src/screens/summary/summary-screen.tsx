@@ -68,7 +68,7 @@ function Summary({ game }: GameProps): ReactElement {
                   {game.title}
                 </Text>
               )}
-              <Podium ranking={ranking} getPlayer={getPlayer} isAnimated />
+              <Podium ranking={ranking} getPlayer={getPlayer} />
             </>
           }
         >
