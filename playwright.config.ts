@@ -1,10 +1,10 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium, PHONE_CONTEXT_OPTIONS } from './scripts/chromium';
+import { findChromium, PHONE_CONTEXT_OPTIONS, SMALL_VIEWPORT } from './scripts/chromium';
 
 const SCREENSHOT_SPEC = 'screenshots.spec.ts';
 
-export default defineConfig({
+export default defineConfig<{ fontScale: number }>({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
@@ -24,7 +24,12 @@ export default defineConfig({
     {
       name: 'fr-small',
       testMatch: SCREENSHOT_SPEC,
-      use: { locale: 'fr-FR', viewport: { width: 360, height: 640 } },
+      use: { locale: 'fr-FR', viewport: SMALL_VIEWPORT },
+    },
+    {
+      name: 'fr-large-text',
+      testMatch: SCREENSHOT_SPEC,
+      use: { locale: 'fr-FR', viewport: SMALL_VIEWPORT, fontScale: 2 },
     },
   ],
 });

@@ -21,7 +21,12 @@ async function emulateSafeArea(page: Page) {
 }
 
 /** Operates the preview by role and label, in the language of `locale`. */
-export function createAppDriver(page: Page, previewUrl: string, locale: string) {
+export function createAppDriver(
+  page: Page,
+  previewUrl: string,
+  locale: string,
+  fontScale?: number,
+) {
   const { t } = createI18n(locale);
 
   /** A string `name` matches a whole label, or its leading comma-separated parts. */
@@ -54,7 +59,11 @@ export function createAppDriver(page: Page, previewUrl: string, locale: string) 
 
   async function openUrl(url: string) {
     await emulateSafeArea(page);
-    await page.goto(previewUrl + url);
+    const pageUrl = new URL(url, previewUrl);
+    if (fontScale) {
+      pageUrl.searchParams.set('fontScale', String(fontScale));
+    }
+    await page.goto(pageUrl.href);
     await page.getByRole('button').or(page.getByRole('tab')).first().waitFor({ timeout: 60_000 });
   }
 

@@ -1,5 +1,6 @@
 import { expect, type Locator } from '@playwright/test';
 
+import { SMALL_VIEWPORT } from '../scripts/chromium';
 import { test } from './fixtures';
 import { getGalleryUrl } from './gallery/gallery-state';
 
@@ -74,7 +75,7 @@ test('dragging a seat changes the dealing order', async ({ app, page }) => {
 });
 
 test.describe('at 360×640', () => {
-  test.use({ viewport: { width: 360, height: 640 } });
+  test.use({ viewport: SMALL_VIEWPORT });
 
   for (const [gameId, longestTotal] of [
     ['four-digits', '−1248'],

@@ -12,6 +12,8 @@ export const PHONE_CONTEXT_OPTIONS = {
   timezoneId: 'Europe/Paris',
 };
 
+export const SMALL_VIEWPORT = { width: 360, height: 640 };
+
 export function findChromium(): string {
   const [executablePath] = compact([
     process.env.CHROMIUM_PATH,

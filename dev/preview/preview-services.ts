@@ -8,6 +8,7 @@ import { createBrowserCameraService } from './browser-camera-service';
 import { createBrowserDatabaseService } from './browser-database-service';
 import { BrowserDatePicker } from './browser-date-picker';
 import { browserFileService } from './browser-file-service';
+import { emulateFontScale } from './browser-font-scale';
 import { createBrowserShareService } from './browser-share-service';
 
 const OWNERSHIP_STORAGE_KEY = 'storeScenario';
@@ -29,6 +30,9 @@ function createPreviewPurchaseService(scenario: URLSearchParams): Services['purc
 /** The URL's query selects the scenario. With no query, the preview is a fresh install. */
 export async function createPreviewServices(): Promise<Services> {
   const scenario = new URLSearchParams(window.location.search);
+  if (scenario.has('fontScale')) {
+    emulateFontScale(Number(scenario.get('fontScale')));
+  }
   return {
     appearance: { applyDarkMode: noop, getDynamicColor: () => scenario.get('dynamicColor') },
     backButton: createBrowserBackButton(),
@@ -36,6 +40,7 @@ export async function createPreviewServices(): Promise<Services> {
     database: await createBrowserDatabaseService(scenario),
     files: browserFileService,
     purchase: createPreviewPurchaseService(scenario),
+    screenReader: { announceForAccessibilityWithOptions: noop, sendAccessibilityEvent: noop },
     share: createBrowserShareService(scenario.get('photos') === 'denied'),
     DatePicker: BrowserDatePicker,
     openSystemSettings: () => window.alert('On a phone, this opens the system settings.'),
