@@ -34,10 +34,10 @@ const readIosStrings = (language: string) =>
 
 /** `removed` permissions are stripped from the libraries' manifests too. */
 function getAndroidPermissions(config) {
+  const { manifest } = config._internal.modResults.android.manifest;
   const permissions = { requested: [], removed: [] };
-  for (const { $: attributes } of config._internal.modResults.android.manifest.manifest[
-    'uses-permission'
-  ]) {
+  // The XML parser stores the attributes of an element under the key `$`.
+  for (const { $: attributes } of manifest['uses-permission']) {
     const group = attributes['tools:node'] === 'remove' ? 'removed' : 'requested';
     permissions[group].push(attributes['android:name'].replace('android.permission.', ''));
   }

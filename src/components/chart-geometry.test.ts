@@ -10,21 +10,15 @@ function buildSeries(valueLists: number[][]) {
 }
 
 test.each([
-  [
-    [10, 50, 90],
-    [10, 50, 90],
-  ],
-  [
-    [10, 10, 10],
-    [10, 29, 48],
-  ],
-  [
-    [100, 100, 100],
-    [62, 81, 100],
-  ],
-])('spreadLabelPositions with maxPosition=100 moves %j to %j', (positions, expectedPositions) => {
-  expect(spreadLabelPositions(positions, 100)).toEqual(expectedPositions);
-});
+  { positions: [10, 50, 90], expectedPositions: [10, 50, 90] },
+  { positions: [10, 10, 10], expectedPositions: [10, 29, 48] },
+  { positions: [100, 100, 100], expectedPositions: [62, 81, 100] },
+])(
+  'spreadLabelPositions with maxPosition=100 moves $positions to $expectedPositions',
+  ({ positions, expectedPositions }) => {
+    expect(spreadLabelPositions(positions, 100)).toEqual(expectedPositions);
+  },
+);
 
 describe('calculateChartGeometry', () => {
   const totalArbitrary = fc.oneof(

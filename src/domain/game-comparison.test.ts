@@ -30,14 +30,17 @@ describe('matchGameCopies', () => {
     expect(match.relation).toBe('different');
   });
 
-  test.each([[[42]], [[42, 43]]])('for %j, prefers the copy [42] to the copy [42,60]', (points) => {
-    const localCopies = [
-      buildGameFromPoints([42, 60], 'diverged'),
-      buildGameFromPoints([42], 'prefix'),
-    ];
+  test.each([{ points: [42] }, { points: [42, 43] }])(
+    'for $points, prefers the copy [42] to the copy [42,60]',
+    ({ points }) => {
+      const localCopies = [
+        buildGameFromPoints([42, 60], 'diverged'),
+        buildGameFromPoints([42], 'prefix'),
+      ];
 
-    expect(matchGameCopies(localCopies, buildGameFromPoints(points)).localGame.id).toBe('prefix');
-  });
+      expect(matchGameCopies(localCopies, buildGameFromPoints(points)).localGame.id).toBe('prefix');
+    },
+  );
 });
 
 describe('matchGameByDeltas', () => {

@@ -4,9 +4,10 @@ import {
   buildGame,
   buildRound,
   buildRules,
+  type RoundOverrides,
 } from '@test/builders';
+import { CONTRACT, IMPORTED, listCamilleDeltas, PASSED, PENALTY } from '@test/sample-rounds';
 
-import type { Game } from './game';
 import {
   appendRound,
   deleteRound,
@@ -20,19 +21,11 @@ import { calculateTotals } from './ranking';
 import { getResultError, unwrapResult } from './result';
 import { getSeatedPlayerIds } from './seating';
 
-const CONTRACT = { kind: 'contract' };
-const PASSED = { kind: 'passed' };
-const PENALTY = { kind: 'penalty' };
-const IMPORTED = { kind: 'imported', deltas: { camille: 3, hugo: -1, ines: -1, leo: -1 } };
-
-function buildPousseGame(rounds) {
+function buildPousseGame(rounds: RoundOverrides[]) {
   return buildGame({ rules: { pousseEnabled: true }, rounds });
 }
 
-function listCamilleDeltas(game: Game) {
-  return game.rounds.map(({ deltas }) => deltas.camille);
-}
-
+// buildGame passes each of its `rounds` to appendRound.
 describe('appendRound', () => {
   test('moves the deal to the next seat', () => {
     expect(buildGame({ rounds: [CONTRACT] }).dealerPlayerId).toBe('hugo');
@@ -60,7 +53,7 @@ describe('appendRound', () => {
     expect(listCamilleDeltas(buildPousseGame([PASSED, CONTRACT, CONTRACT]))).toEqual([0, 300, 150]);
   });
 
-  test('carries a pending Pousse over a penalty', () => {
+  test('keeps a Pousse pending across a penalty', () => {
     expect(listCamilleDeltas(buildPousseGame([PASSED, PENALTY, CONTRACT]))).toEqual([0, -30, 300]);
   });
 

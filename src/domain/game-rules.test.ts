@@ -1,18 +1,13 @@
 import { appendRounds, buildGame, buildRules } from '@test/builders';
+import { CONTRACT, IMPORTED, listCamilleDeltas, PASSED, PENALTY } from '@test/sample-rounds';
 
 import type { Game } from './game';
 import { changeGameRules, countOutdatedRounds, recomputeRounds } from './game-rules';
 import { DEFAULT_RULE_SET, type RuleSet } from './rule-set';
 
-const CONTRACT = { kind: 'contract' };
-const IMPORTED = { kind: 'imported', deltas: { camille: 3, hugo: -1, ines: -1, leo: -1 } };
 const BASE_50_RULES = buildRules({ base: 50 });
 
-function listCamilleDeltas(game: Game) {
-  return game.rounds.map(({ deltas }) => deltas.camille);
-}
-
-function recomputeWithRules(game: Game, rules: RuleSet) {
+function recomputeGame(game: Game, rules: RuleSet) {
   return recomputeRounds(changeGameRules(game, rules));
 }
 
@@ -35,7 +30,7 @@ describe('changeGameRules', () => {
 });
 
 describe('countOutdatedRounds', () => {
-  const game = buildGame({ rounds: [CONTRACT, { kind: 'passed' }, { kind: 'penalty' }, IMPORTED] });
+  const game = buildGame({ rounds: [CONTRACT, PASSED, PENALTY, IMPORTED] });
 
   test('counts contracts only', () => {
     expect(countOutdatedRounds(changeGameRules(game, BASE_50_RULES))).toBe(1);
@@ -48,21 +43,21 @@ describe('countOutdatedRounds', () => {
   });
 
   test('returns 0 after recomputeRounds', () => {
-    expect(countOutdatedRounds(recomputeWithRules(game, BASE_50_RULES))).toBe(0);
+    expect(countOutdatedRounds(recomputeGame(game, BASE_50_RULES))).toBe(0);
   });
 });
 
 describe('recomputeRounds', () => {
   test('rescores contracts, but not penalties or imported rounds', () => {
-    const game = buildGame({ rounds: [CONTRACT, { kind: 'penalty' }, IMPORTED] });
+    const game = buildGame({ rounds: [CONTRACT, PENALTY, IMPORTED] });
 
-    expect(listCamilleDeltas(recomputeWithRules(game, BASE_50_RULES))).toEqual([300, -30, 3]);
+    expect(listCamilleDeltas(recomputeGame(game, BASE_50_RULES))).toEqual([300, -30, 3]);
   });
 
   test('applies a Pousse that was enabled after the all-passed round', () => {
-    const game = buildGame({ rounds: [{ kind: 'passed' }, CONTRACT] });
+    const game = buildGame({ rounds: [PASSED, CONTRACT] });
 
-    const recomputedGame = recomputeWithRules(game, buildRules({ pousseEnabled: true }));
+    const recomputedGame = recomputeGame(game, buildRules({ pousseEnabled: true }));
 
     expect(listCamilleDeltas(recomputedGame)).toEqual([0, 300]);
   });
@@ -73,13 +68,13 @@ describe('recomputeRounds', () => {
       rounds: [{ contract: 'pousse', takerPoints: 47 }],
     });
 
-    expect(listCamilleDeltas(recomputeWithRules(game, DEFAULT_RULE_SET))).toEqual([141]);
+    expect(listCamilleDeltas(recomputeGame(game, DEFAULT_RULE_SET))).toEqual([141]);
   });
 
   test('keeps the recorded players after maxDealtPlayerCount changes', () => {
     const game = buildGame({ playerCount: 5, rounds: [{ partnerId: 'hugo' }] });
 
-    const { rounds } = recomputeWithRules(game, buildRules({ maxDealtPlayerCount: 4 }));
+    const { rounds } = recomputeGame(game, buildRules({ maxDealtPlayerCount: 4 }));
 
     expect(rounds[0].deltas).toEqual({ camille: 100, hugo: 50, ines: -50, leo: -50, margot: -50 });
   });
@@ -87,8 +82,8 @@ describe('recomputeRounds', () => {
   test('scores a Misère again after miseryEnabled is switched off and on', () => {
     const rules = buildRules({ miseryEnabled: true });
     const game = buildGame({ rules, rounds: [{ miseres: ['camille'] }] });
-    const gameWithoutMisere = recomputeWithRules(game, DEFAULT_RULE_SET);
+    const gameWithoutMisere = recomputeGame(game, DEFAULT_RULE_SET);
 
-    expect(listCamilleDeltas(recomputeWithRules(gameWithoutMisere, rules))).toEqual([180]);
+    expect(listCamilleDeltas(recomputeGame(gameWithoutMisere, rules))).toEqual([180]);
   });
 });

@@ -16,6 +16,15 @@ import { getActivePlayerIds, getSeatedPlayerIds } from './seating';
 const GAME = buildGame({ rounds: buildDefaultRounds(1) });
 const GAME_WITH_PAUSED_INES = unwrapResult(pausePlayer(GAME, 'ines'));
 
+/** `GAME`, padded with paused seats up to `seatCount`. */
+function buildGameWithSeats(seatCount: number) {
+  const pausedSeats = Array.from({ length: seatCount - GAME.seats.length }, (_, index) => ({
+    playerId: `player-${index}`,
+    state: 'paused',
+  }));
+  return { ...GAME, seats: [...GAME.seats, ...pausedSeats] };
+}
+
 describe.each([
   ['pausePlayer', pausePlayer, 'paused'],
   ['removePlayer', removePlayer, 'removed'],
@@ -109,17 +118,14 @@ describe('addPlayer', () => {
     expect(getResultError(result)).toEqual({ kind: 'tooManyPlayers', limit: 8 });
   });
 
-  test.each([
-    [31, null],
-    [32, { kind: 'tooManySeats', limit: 32 }],
-  ])('%d existing seats give the error %j', (seatCount, expectedError) => {
-    const pausedSeats = Array.from({ length: seatCount - GAME.seats.length }, (_, index) => ({
-      playerId: `player-${index}`,
-      state: 'paused',
-    }));
-    const game = { ...GAME, seats: [...GAME.seats, ...pausedSeats] };
+  test('accepts seat 32', () => {
+    expect(getResultError(addPlayer(buildGameWithSeats(31), 'alice', 0))).toBeNull();
+  });
 
-    expect(getResultError(addPlayer(game, 'alice', 0))).toEqual(expectedError);
+  test('returns tooManySeats for seat 33', () => {
+    const result = addPlayer(buildGameWithSeats(32), 'alice', 0);
+
+    expect(getResultError(result)).toEqual({ kind: 'tooManySeats', limit: 32 });
   });
 });
 
@@ -136,7 +142,7 @@ describe('moveSeat', () => {
 });
 
 describe('setDealer', () => {
-  test('gives the deal to an active player', () => {
+  test('sets dealerPlayerId to an active player', () => {
     expect(unwrapResult(setDealer(GAME, 'leo')).dealerPlayerId).toBe('leo');
   });
 

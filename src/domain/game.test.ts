@@ -33,12 +33,14 @@ describe('createGame', () => {
     });
   });
 
+  test.each([3, 8])('accepts %d players', (playerCount) => {
+    expect(getResultError(createGame(buildSetup(playerCount), 'game-1', 0))).toBeNull();
+  });
+
   test.each([
     [2, { kind: 'tooFewPlayers', limit: 3 }],
-    [3, null],
-    [8, null],
     [9, { kind: 'tooManyPlayers', limit: 8 }],
-  ])('%d players give the error %j', (playerCount, expectedError) => {
+  ])('rejects %d players with the error %j', (playerCount, expectedError) => {
     expect(getResultError(createGame(buildSetup(playerCount), 'game-1', 0))).toEqual(expectedError);
   });
 

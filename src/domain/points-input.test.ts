@@ -130,7 +130,9 @@ describe('entry modes', () => {
 
         const rounds = drafts.map((draft) => unwrapResult(resolveDraft(draft, context)));
 
-        expect(rounds).toEqual(Array(drafts.length).fill({ ...rounds[0], oudlers, takerPoints }));
+        for (const round of rounds) {
+          expect(round).toEqual({ ...rounds[0], oudlers, takerPoints });
+        }
       }),
       { numRuns: 500 },
     );

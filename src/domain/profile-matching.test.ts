@@ -26,23 +26,22 @@ test.each([
 });
 
 test.each([
-  ['leo', 'equal', 41],
-  [undefined, 'different', 60],
+  { deltaRelation: 'equal', takerPoints: 41, expectedId: 'leo' },
+  { deltaRelation: 'different', takerPoints: 60, expectedId: undefined },
 ])(
-  'findPlayerAtSamePosition returns %s when the deltas are %s',
-  (expectedId, _description, takerPoints) => {
+  'findPlayerAtSamePosition returns $expectedId when the deltas are $deltaRelation',
+  ({ takerPoints, expectedId }) => {
+    const localGame = buildGame({ rounds: [{ takerPoints: 41 }] });
     const incomingGame = buildGame({
       playerIds: ['camille', 'hugo', 'ines', 'rose'],
       rounds: [{ takerPoints }],
     });
 
-    expect(findPlayerAtSamePosition(buildGame({ rounds: [{}] }), incomingGame, 'rose')).toBe(
-      expectedId,
-    );
+    expect(findPlayerAtSamePosition(localGame, incomingGame, 'rose')).toBe(expectedId);
   },
 );
 
-test('reassignProfile exchanges profiles when the chosen one is already mapped', () => {
+test('reassignProfile swaps profiles when the chosen one is already mapped', () => {
   expect(reassignProfile({ first: 'hugo', second: 'leo' }, 'first', 'leo')).toEqual({
     first: 'leo',
     second: 'hugo',
@@ -56,7 +55,7 @@ test('reassignProfile maps several players to new profiles', () => {
   });
 });
 
-test('resolveProfiles numbers a name in use within 20 code points', () => {
+test('resolveProfiles adds a numeric suffix to a duplicate name within 20 code points', () => {
   const name = 'Jean-Baptiste Moreau';
   const createIdentity = () => ({ id: 'new', createdAt: 0 });
 

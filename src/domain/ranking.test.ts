@@ -23,7 +23,7 @@ describe('a game that Léo joins after the first round', () => {
     ]);
   });
 
-  test('calculateRunningTotals starts the late joiner at 0', () => {
+  test('calculateRunningTotals gives the added player 0 before their first round', () => {
     expect(calculateRunningTotals(game)).toEqual([
       { camille: 100, hugo: -50, ines: -50, leo: 0 },
       { camille: 50, hugo: -100, ines: -100, leo: 150 },

@@ -1,3 +1,4 @@
+import { getSamplePlayerIds } from '@dev/fixtures/sample-players';
 import { buildRound } from '@test/builders';
 
 import { DEFAULT_RULE_SET } from './rule-set';
@@ -7,7 +8,6 @@ import { calculateRoundDeltas } from './scoring';
 // chosen to match it. Where it gives running totals, the deltas are their differences.
 // Columns: contract, oudlers, takerPoints, overrides, expectedDeltas (taker, partner, defenders).
 
-const PLAYER_IDS = ['camille', 'hugo', 'ines', 'leo', 'margot'];
 const PARTNER = { partnerId: 'hugo' };
 const ATTACK_PETIT = { petitAuBout: 'attack' };
 const DEFENSE_PETIT = { petitAuBout: 'defense' };
@@ -58,7 +58,7 @@ describe.each(Object.entries(ROUNDS_BY_SOURCE))('%s', (_source, rounds) => {
   test.each(rounds)(
     '%s, %d oudlers, %d points and %j scores %j',
     (contract, oudlers, takerPoints, overrides, expectedDeltas) => {
-      const dealtPlayerIds = PLAYER_IDS.slice(0, expectedDeltas.length);
+      const dealtPlayerIds = getSamplePlayerIds(expectedDeltas.length);
       const round = buildRound({ dealtPlayerIds, contract, oudlers, takerPoints, ...overrides });
 
       const deltas = calculateRoundDeltas(round, DEFAULT_RULE_SET);

@@ -1,5 +1,6 @@
 import { getSamplePlayerIds } from '@dev/fixtures/sample-players';
 import { buildRound, buildRules, type RoundOverrides } from '@test/builders';
+import { sum } from 'es-toolkit/math';
 import * as fc from 'fast-check';
 
 import {
@@ -10,12 +11,7 @@ import {
   POIGNEE_VALUES,
 } from './round';
 import { DEFAULT_RULE_SET, type RuleSet } from './rule-set';
-import {
-  calculateRoundDeltas,
-  calculateScoreBreakdown,
-  findContractOutcome,
-  sumDeltas,
-} from './scoring';
+import { calculateRoundDeltas, calculateScoreBreakdown, findContractOutcome } from './scoring';
 
 const FIVE_PLAYER_IDS = getSamplePlayerIds(5);
 
@@ -114,7 +110,7 @@ describe('bonuses', () => {
     expect(calculateBreakdown(round).signedScore).toBe(-281);
   });
 
-  test('two poignées on one side add up', () => {
+  test('two poignées on one side are summed', () => {
     const round = {
       dealtPlayerIds: FIVE_PLAYER_IDS,
       poigneeAttack: 'simple',
@@ -183,41 +179,53 @@ describe('deltas', () => {
 
     expect(calculateRoundDeltas(round, DEFAULT_RULE_SET)).toEqual({ camille: 7, hugo: -7 });
   });
+});
 
-  test('deltas are integers that sum to 0 for any contract and rule set', () => {
-    const tableArbitrary = fc.constantFrom(
-      { dealtPlayerIds: getSamplePlayerIds(3) },
-      { dealtPlayerIds: getSamplePlayerIds(4) },
-      { dealtPlayerIds: FIVE_PLAYER_IDS },
-      { dealtPlayerIds: FIVE_PLAYER_IDS, partnerId: 'hugo' },
-    );
-    const roundArbitrary = fc.record({
-      contract: fc.constantFrom(...CONTRACTS),
-      oudlers: fc.constantFrom(...OUDLER_COUNTS),
-      takerPoints: fc.nat(182).map((halfPointCount) => halfPointCount / 2),
-      petitAuBout: fc.constantFrom(...PETIT_AU_BOUT_VALUES),
-      poigneeAttack: fc.constantFrom(...POIGNEE_VALUES),
-      poigneeDefense: fc.constantFrom(...POIGNEE_VALUES),
-      chelem: fc.constantFrom(...CHELEM_VALUES),
-      miseres: fc.subarray(['camille', 'camille', 'hugo', 'ines']),
-      pousseMultiplier: fc.integer({ min: 1, max: 8 }),
-    });
-    const scoreValueArbitrary = fc.integer({ min: -1000, max: 1000 });
-    const rulesArbitrary = fc.record({
-      base: scoreValueArbitrary,
-      petitBonus: scoreValueArbitrary,
-      miseryValue: scoreValueArbitrary,
-      miseryEnabled: fc.boolean(),
-      marginRoundingStep: fc.constantFrom(1, 5, 10),
-      scoringMethod: fc.constantFrom('multiplier', 'fixedValue'),
-    });
+describe('deltas of any contract and rule set', () => {
+  const lineupArbitrary = fc.constantFrom(
+    { dealtPlayerIds: getSamplePlayerIds(3) },
+    { dealtPlayerIds: getSamplePlayerIds(4) },
+    { dealtPlayerIds: FIVE_PLAYER_IDS },
+    { dealtPlayerIds: FIVE_PLAYER_IDS, partnerId: 'hugo' },
+  );
+  const roundArbitrary = fc.record({
+    contract: fc.constantFrom(...CONTRACTS),
+    oudlers: fc.constantFrom(...OUDLER_COUNTS),
+    takerPoints: fc.nat(182).map((halfPointCount) => halfPointCount / 2),
+    petitAuBout: fc.constantFrom(...PETIT_AU_BOUT_VALUES),
+    poigneeAttack: fc.constantFrom(...POIGNEE_VALUES),
+    poigneeDefense: fc.constantFrom(...POIGNEE_VALUES),
+    chelem: fc.constantFrom(...CHELEM_VALUES),
+    miseres: fc.subarray(['camille', 'camille', 'hugo', 'ines']),
+    pousseMultiplier: fc.integer({ min: 1, max: 8 }),
+  });
+  const scoreValueArbitrary = fc.integer({ min: -1000, max: 1000 });
+  const rulesArbitrary = fc.record({
+    base: scoreValueArbitrary,
+    petitBonus: scoreValueArbitrary,
+    miseryValue: scoreValueArbitrary,
+    miseryEnabled: fc.boolean(),
+    marginRoundingStep: fc.constantFrom(1, 5, 10),
+    scoringMethod: fc.constantFrom('multiplier', 'fixedValue'),
+  });
 
+  test('are integers', () => {
     fc.assert(
-      fc.property(tableArbitrary, roundArbitrary, rulesArbitrary, (table, round, rules) => {
-        const { deltas } = calculateBreakdown({ ...table, ...round }, rules);
+      fc.property(lineupArbitrary, roundArbitrary, rulesArbitrary, (lineup, round, rules) => {
+        const { deltas } = calculateBreakdown({ ...lineup, ...round }, rules);
 
         expect(Object.values(deltas).every(Number.isInteger)).toBe(true);
-        expect(sumDeltas(deltas)).toBe(0);
+      }),
+      { numRuns: 1000 },
+    );
+  });
+
+  test('sum to 0', () => {
+    fc.assert(
+      fc.property(lineupArbitrary, roundArbitrary, rulesArbitrary, (lineup, round, rules) => {
+        const { deltas } = calculateBreakdown({ ...lineup, ...round }, rules);
+
+        expect(sum(Object.values(deltas))).toBe(0);
       }),
       { numRuns: 1000 },
     );

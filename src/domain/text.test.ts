@@ -25,6 +25,10 @@ test.each([
   expect(getCaseInsensitiveKey(firstText)).toBe(getCaseInsensitiveKey(secondText));
 });
 
+test('getCaseInsensitiveKey differs for texts that differ by a diacritic', () => {
+  expect(getCaseInsensitiveKey('Léo')).not.toBe(getCaseInsensitiveKey('Leo'));
+});
+
 test('getSearchKey removes case and diacritics', () => {
   expect(getSearchKey('Noël chez FRANÇOIS')).toBe('noel chez francois');
 });

@@ -55,7 +55,9 @@ describe.each(['{{x}}', '{{target}}', '{{kind}}', '$t(common.save)', '$&', '<b>A
     });
 
     test('is interpolated literally into an error message', () => {
-      expect(getErrorMessage(t, { kind: 'duplicateName', name })).toContain(name);
+      expect(getErrorMessage(t, { kind: 'duplicateName', name })).toBe(
+        `There is already a player called ${name}.`,
+      );
     });
   },
 );

@@ -54,7 +54,7 @@ describeOnPlatform('android', () => {
     expect(await reloadCameraService().getPermission()).toBe('undetermined');
   });
 
-  test('getPermission returns denied after a refusal in this process', async () => {
+  test('getPermission returns denied after a denied request in this process', async () => {
     const service = reloadCameraService();
     await service.requestPermission();
 
@@ -91,6 +91,18 @@ describe('QrScanner', () => {
 });
 
 describe('scanPickedImage', () => {
+  function setPickedImageCodes(texts: string[]) {
+    mockLaunchImageLibrary.mockResolvedValue({
+      canceled: false,
+      assets: [{ uri: 'file:///code.png' }],
+    });
+    mockScanFromUrl.mockResolvedValue(texts.map((data) => ({ type: 'qr', data })));
+  }
+
+  beforeEach(() => {
+    mockScanFromUrl.mockClear();
+  });
+
   test('returns null when the picker is cancelled', async () => {
     mockLaunchImageLibrary.mockResolvedValue({ canceled: true, assets: null });
 
@@ -98,16 +110,19 @@ describe('scanPickedImage', () => {
   });
 
   test.each([{ texts: [] }, { texts: ['first', 'second'] }])(
-    'returns $texts for a picture with these codes',
+    'returns $texts for an image with these codes',
     async ({ texts }) => {
-      mockLaunchImageLibrary.mockResolvedValue({
-        canceled: false,
-        assets: [{ uri: 'file:///code.png' }],
-      });
-      mockScanFromUrl.mockResolvedValue(texts.map((data) => ({ type: 'qr', data })));
+      setPickedImageCodes(texts);
 
       expect(await cameraService.scanPickedImage()).toEqual(texts);
-      expect(mockScanFromUrl).toHaveBeenLastCalledWith('file:///code.png', ['qr']);
     },
   );
+
+  test('scans the picked image for QR codes only', async () => {
+    setPickedImageCodes(['first']);
+
+    await cameraService.scanPickedImage();
+
+    expect(mockScanFromUrl).toHaveBeenLastCalledWith('file:///code.png', ['qr']);
+  });
 });

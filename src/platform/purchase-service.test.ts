@@ -2,7 +2,7 @@ import { delay } from 'es-toolkit/promise';
 import * as expoIap from 'expo-iap';
 import { Platform } from 'react-native';
 
-import { type PurchaseService, STORE_TIMEOUT_MS } from '@/services/purchase-service';
+import type { PurchaseService } from '@/services/purchase-service';
 
 import { createPurchaseService } from './purchase-service';
 
@@ -20,12 +20,14 @@ jest.mock('expo-iap', () => ({
 
 const iap = jest.mocked(expoIap);
 
+const STORE_TIMEOUT_MS = 15_000;
+
 const PURCHASE = { id: 'transaction-1', productId: 'premium_unlock', purchaseState: 'purchased' };
 const PENDING_PURCHASE = { ...PURCHASE, purchaseState: 'pending' };
 const STORE_UNAVAILABLE = { ok: false, error: { kind: 'storeUnavailable' } };
 
 let service: PurchaseService;
-/** Each `owned` value that subscribers received. Without one, the cached entitlement stands. */
+/** Each `owned` value that subscribers received. Only these change the cached entitlement. */
 let ownershipUpdates: boolean[];
 let rejectPurchaseRequest: (error: unknown) => void;
 
@@ -47,6 +49,7 @@ function deferPayment() {
   }
 }
 
+/** Wraps the pending promise in an object, so that awaiting this function does not await it too. */
 async function openPaymentSheet() {
   const result = service.purchase();
   await jest.advanceTimersByTimeAsync(0);
@@ -148,13 +151,21 @@ describe('purchase', () => {
     expect(ownershipUpdates).toEqual([]);
   });
 
-  test('neither unlocks nor finishes a pending payment', async () => {
+  test('does not unlock on a pending payment', async () => {
     const { result } = await openPaymentSheet();
 
     deferPayment();
 
     expect(await result).toEqual({ ok: true, value: 'pending' });
     expect(ownershipUpdates).toEqual([]);
+  });
+
+  test('does not finish the transaction of a pending payment', async () => {
+    const { result } = await openPaymentSheet();
+
+    deferPayment();
+    await result;
+
     expect(iap.finishTransaction).not.toHaveBeenCalled();
   });
 
@@ -195,9 +206,18 @@ describe('restore', () => {
     expect(await service.restore()).toEqual({ ok: true, value: 'cancelled' });
   });
 
+  test('returns owned for a purchase that arrives 1 ms before the timeout', async () => {
+    delayAvailablePurchases(STORE_TIMEOUT_MS - 1, [PURCHASE]);
+
+    const result = service.restore();
+    await jest.advanceTimersByTimeAsync(STORE_TIMEOUT_MS - 1);
+
+    expect(await result).toEqual({ ok: true, value: 'owned' });
+  });
+
   test.each([
     ['unlocks on a purchase', [PURCHASE], [true]],
-    ['does not revoke on an empty answer', [], []],
+    ['does not revoke on an empty response', [], []],
   ])('%s that arrives after the timeout', async (_description, purchases, expectedUpdates) => {
     delayAvailablePurchases(STORE_TIMEOUT_MS + 1, purchases);
 
@@ -210,12 +230,19 @@ describe('restore', () => {
 });
 
 describe('refreshOwnership', () => {
-  test('unlocks and finishes a purchase that an earlier launch left unfinished', async () => {
+  test('unlocks a purchase that an earlier launch left unfinished', async () => {
     iap.getAvailablePurchases.mockResolvedValue([PURCHASE]);
 
     await service.refreshOwnership();
 
     expect(ownershipUpdates).toEqual([true]);
+  });
+
+  test('finishes a transaction that an earlier launch left unfinished', async () => {
+    iap.getAvailablePurchases.mockResolvedValue([PURCHASE]);
+
+    await service.refreshOwnership();
+
     expect(iap.finishTransaction).toHaveBeenCalledWith({ purchase: PURCHASE, isConsumable: false });
   });
 

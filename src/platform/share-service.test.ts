@@ -120,7 +120,7 @@ test('saveImage requests write-only access and no granular permission', async ()
   expect(requestPermissionsAsync).toHaveBeenCalledWith(true, []);
 });
 
-test('saveImage returns permissionDenied and saves nothing after a refusal', async () => {
+test('saveImage returns permissionDenied and saves nothing when granted is false', async () => {
   jest.mocked(requestPermissionsAsync).mockResolvedValue({ granted: false });
 
   expect(await shareService.saveImage(IMAGE)).toBe('permissionDenied');

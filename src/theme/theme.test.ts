@@ -41,10 +41,9 @@ const TEXT_COLORS_BY_BACKGROUND = {
 function compositeColors(overlayColor: string, backgroundColor: string) {
   const overlay = colord(overlayColor).toRgb();
   const background = colord(backgroundColor).toRgb();
-  const [r, g, b] = ['r', 'g', 'b'].map(
-    (channel) => overlay[channel] * overlay.a + background[channel] * (1 - overlay.a),
-  );
-  return colord({ r, g, b }).toHex();
+  const blendChannel = (channel: 'r' | 'g' | 'b') =>
+    overlay[channel] * overlay.a + background[channel] * (1 - overlay.a);
+  return colord({ r: blendChannel('r'), g: blendChannel('g'), b: blendChannel('b') }).toHex();
 }
 
 function listLowContrastPairs(theme: Theme) {

@@ -43,7 +43,7 @@ describe('calculateScoreboardLayout', () => {
     expect(calculateScoreboardLayout(8, 360, 0.8).rowHeight).toBeGreaterThanOrEqual(44);
   });
 
-  test('a table that does not scroll is as wide as availableWidth', () => {
+  test('gridWidth equals availableWidth when scrollsHorizontally is false', () => {
     const inputArbitrary = fc.record({
       columnCount: fc.integer({ min: 3, max: 8 }),
       availableWidth: fc.integer({ min: 320, max: 1024 }),

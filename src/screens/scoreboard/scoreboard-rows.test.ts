@@ -37,14 +37,14 @@ describe('buildScoreboardRows', () => {
     expect(rows.map(({ scores }) => scores.camille)).toEqual([100, 200, 200, 300, 100]);
   });
 
-  test('adds no subtotal within the 25 hours of a daylight saving change day', () => {
-    const game = buildGameWithRoundTimes(['2026-10-25T00:00', '2026-10-25T23:59:59.999']);
+  test('adds no subtotal within the 25 hours of a playing day with a daylight saving change', () => {
+    const game = buildGameWithRoundTimes(['2026-10-24T05:00', '2026-10-25T04:59:59.999']);
 
     expect(buildScoreboardRows(game, 'deltas').map(({ kind }) => kind)).toEqual(['round', 'round']);
   });
 
-  test('starts a new day at local midnight', () => {
-    const game = buildGameWithRoundTimes(['2027-01-09T23:59:59.999', '2027-01-10T00:00']);
+  test('starts a new playing day at 05:00 local time', () => {
+    const game = buildGameWithRoundTimes(['2027-01-10T04:59:59.999', '2027-01-10T05:00']);
 
     const rows = buildScoreboardRows(game, 'deltas');
 
@@ -60,6 +60,8 @@ describe('buildScoreboardRows', () => {
 
     const keys = buildScoreboardRows(game, 'deltas').map(({ key }) => key);
 
-    expect(keys).toEqual([...new Set(keys)]);
+    // 3 rounds and 2 subtotals.
+    expect(keys).toHaveLength(5);
+    expect(new Set(keys).size).toBe(5);
   });
 });
