@@ -2,14 +2,19 @@ import { screen } from '@testing-library/react-native';
 import { compact, uniq } from 'es-toolkit/array';
 import { StyleSheet } from 'react-native';
 
+export const LIGHT_BACKGROUND = '#F7F3EA';
+export const DARK_BACKGROUND = '#0F1513';
+
 /** One pass from the root. Calling `isHiddenFromAccessibility` per element takes seconds. */
 function listDisplayedNodes(node = screen.toJSON()) {
   if (typeof node === 'string') {
     return [node];
   }
-  return node.props['aria-hidden']
-    ? []
-    : [node, ...(node.children ?? []).flatMap((child) => listDisplayedNodes(child))];
+  if (node.props['aria-hidden']) {
+    return [];
+  }
+  const children = node.children ?? [];
+  return [node, ...children.flatMap((child) => listDisplayedNodes(child))];
 }
 
 /** The distinct values of `styleProperty` on the focused screen and its tab bar. */

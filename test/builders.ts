@@ -66,6 +66,7 @@ export interface GameOverrides extends Partial<
   playerCount?: number;
   playerIds?: string[];
   rules?: Partial<RuleSet>;
+  /** The overrides of `buildRound` for each round, so `{}` is one default round. */
   rounds?: RoundOverrides[];
 }
 
@@ -93,4 +94,13 @@ export function buildGame({
 /** `roundCount` default rounds, for the `rounds` of `buildGame`. */
 export function buildDefaultRounds(roundCount: number): RoundOverrides[] {
   return Array.from({ length: roundCount }, () => ({}));
+}
+
+/** A finished game with totals of Camille +100, Hugo +100 and Inès -200. */
+export function buildTiedGame(): Game {
+  return buildGame({
+    playerCount: 3,
+    status: 'finished',
+    rounds: [{ takerId: 'ines', takerPoints: 16 }],
+  });
 }

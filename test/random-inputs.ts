@@ -77,6 +77,7 @@ export function generatePenaltyRound(random: Random, lineup: Lineup): RoundInput
 export function generateImportedRound(random: Random, lineup: Lineup): RoundInput {
   const details = { dealerPlayerId: lineup.dealerPlayerId, ...generateDeclaration(random, lineup) };
   const otherDeltas = lineup.dealtPlayerIds.slice(1).map(() => random.nextInteger(-2000, 2000));
+  // Unary minus would give -0 for a sum of 0, and toEqual distinguishes -0 from 0.
   const deltas = [0 - sum(otherDeltas), ...otherDeltas];
   return {
     kind: 'imported',

@@ -47,7 +47,12 @@ export function renderScoreboard(game: Game, options: RenderOptions = {}) {
   return renderApp({ games: [game], url: `/game/${game.id}`, ...options });
 }
 
-/** Simulates process death and a launch on Home: only committed rows survive. */
+/** Launches the app on the summary of `game`. */
+export function renderSummary(game: Game, options: RenderOptions = {}) {
+  return renderApp({ games: [game], url: `/game/${game.id}/summary`, ...options });
+}
+
+/** Simulates process death and a launch on Home: only committed rows persist. */
 export async function relaunchApp(database: TestDatabase, options: RenderOptions = {}) {
   const reopenedDatabase = await database.reopenDatabase();
   screen.unmount();

@@ -20,3 +20,8 @@ export function getDisplayedTotals() {
 export function getRoundSentences() {
   return getLabels(/^(Round|Donne) \d+, /).reverse();
 }
+
+/** The rows of a ranking, such as "1st, Hugo, +150". */
+export function getRankingLabels() {
+  return getLabels(/^\d+(st|nd|rd|th), /);
+}

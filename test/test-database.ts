@@ -15,7 +15,8 @@ export async function openTestDatabase(fileBytes?: Uint8Array) {
   const executedStatements: string[] = [];
 
   const recordStatement = (sql: string) => {
-    if (executedStatements.push(sql) === failingStatementNumber) {
+    executedStatements.push(sql);
+    if (executedStatements.length === failingStatementNumber) {
       throw new Error(`Injected failure of statement: ${sql}`);
     }
   };
@@ -50,4 +51,8 @@ export async function createTestDatabase({
   const database = await openTestDatabase();
   await seedDatabase(database.getSqlite(), { players, games, settings });
   return database;
+}
+
+export function countStoredRows(database: TestDatabase, tableName: 'games' | 'players' | 'rounds') {
+  return database.getSqlite().exec(`SELECT count(*) FROM ${tableName}`)[0].values[0][0];
 }

@@ -6,8 +6,7 @@ import type { Game } from '@/domain/game';
 import { unwrapResult } from '@/domain/result';
 import { encodeGameCode } from '@/formats/game-code';
 
-import { advanceTime } from './render-app';
-import type { TestDatabase } from './test-database';
+import { advanceTime, renderApp } from './render-app';
 import { setPickedFile, type TestServices } from './test-services';
 import { pressButton } from './user-actions';
 
@@ -21,17 +20,21 @@ export function getDisplayedGameCode(): string {
   return screen.getByRole('img', { name: 'QR code of this game' }).findByType(QRCode).props.value;
 }
 
+/** Launches the app, and opens Import while the camera permission is `permission`. */
+export async function openImportWithPermission(permission: 'undetermined' | 'denied') {
+  const { services } = await renderApp();
+  services.camera.getPermission.mockResolvedValue(permission);
+  await pressButton('Import by QR');
+  return services;
+}
+
 export async function scanCode(code: string) {
   fireEvent(screen.getByLabelText('Camera'), 'scan', code);
   await advanceTime(0);
 }
 
-/** From the Import screen, picks a file that holds `content`. */
+/** From the Import screen, picks a file that contains `content`. */
 export async function pickImportFile(services: TestServices, content: string | Uint8Array) {
   setPickedFile(services, content);
   await pressButton('From a file');
-}
-
-export function countStoredRows(database: TestDatabase, tableName: 'games' | 'players' | 'rounds') {
-  return database.getSqlite().exec(`SELECT count(*) FROM ${tableName}`)[0].values[0][0];
 }

@@ -14,16 +14,20 @@ export function pressButton(name: string | RegExp) {
 }
 
 /** Matches the label of an option, whatever its caption. */
-export function getOptionName(groupLabel: string, optionLabel: string | number) {
+export function getOptionPattern(groupLabel: string, optionLabel: string | number) {
   return new RegExp(`^${escapeRegExp(`${groupLabel}, ${optionLabel}`)}(,|$)`);
 }
 
 export function selectOption(groupLabel: string, optionLabel: string | number) {
-  return pressControl('radio', getOptionName(groupLabel, optionLabel));
+  return pressControl('radio', getOptionPattern(groupLabel, optionLabel));
 }
 
 export function changeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+export function pickDate(label: string, timestamp: number) {
+  fireEvent(screen.getByLabelText(label), 'change', timestamp);
 }
 
 export async function typeOnKeypad(value: number) {
@@ -32,6 +36,13 @@ export async function typeOnKeypad(value: number) {
   }
   if (!Number.isInteger(value)) {
     await pressButton('Half point');
+  }
+}
+
+/** In New game, seats existing profiles in the order of `playerNames`. */
+export async function seatPlayers(playerNames: string[]) {
+  for (const playerName of playerNames) {
+    await pressButton(`Add ${playerName}`);
   }
 }
 
@@ -66,5 +77,11 @@ export async function fillRound({
 
 export async function recordRound(fields: RoundFields = {}) {
   await fillRound(fields);
+  await pressButton('Save');
+}
+
+export async function recordPassedRound() {
+  await pressButton('New round');
+  await pressButton('All passed');
   await pressButton('Save');
 }

@@ -1,11 +1,22 @@
 import { readdirSync } from 'node:fs';
 
 import { SAMPLE_PLAYERS } from '@dev/fixtures/sample-players';
-import { getDisplayedColors, getDisplayedTexts } from '@test/appearance-queries';
+import {
+  DARK_BACKGROUND,
+  getDisplayedColors,
+  getDisplayedTexts,
+  LIGHT_BACKGROUND,
+} from '@test/appearance-queries';
 import { buildDefaultRounds, buildGame } from '@test/builders';
 import { advanceTime, renderApp } from '@test/render-app';
 import { getDisplayedTotals } from '@test/screen-queries';
-import { pressButton, pressControl, recordRound } from '@test/user-actions';
+import {
+  pressButton,
+  pressControl,
+  recordPassedRound,
+  recordRound,
+  seatPlayers,
+} from '@test/user-actions';
 import { act } from '@testing-library/react-native';
 import { difference, intersection } from 'es-toolkit/array';
 import { flattenObject } from 'es-toolkit/object';
@@ -20,7 +31,7 @@ const ENGLISH_TEXT_BY_ROUTE = {
   '(tabs)/settings': 'Appearance',
   '(tabs)/stats': 'Leaderboard',
   '+not-found': 'Nothing here',
-  about: 'What is stored, and where',
+  about: 'No data is collected',
   backup: 'Create a backup',
   'default-rules': 'Rules for new games',
   'game/[gameId]/code': 'Share the game',
@@ -44,11 +55,10 @@ const FRENCH_ONLY_MESSAGES = difference(
   Object.values(flattenObject(getMessages('fr'))),
   Object.values(flattenObject(getMessages('en'))),
 );
-/** The fixture's date and counts, which no message holds verbatim. */
+/** The fixture's date and counts, which no message contains verbatim. */
 const FRENCH_VALUE_PATTERN = /\b(janv|samedi|donne|joueur|partie\b)|^sam\.$/i;
 
-const DARK_BACKGROUND = '#0F1513';
-const LIGHT_BACKGROUNDS = ['#F7F3EA', '#FFFFFF', '#ECE6D8', '#DDEBE2'];
+const LIGHT_BACKGROUNDS = [LIGHT_BACKGROUND, '#FFFFFF', '#ECE6D8', '#DDEBE2'];
 const LIGHT_TEXT_COLORS = ['#1C2420', '#5F675F', '#14573F', '#16713F', '#B3302B'];
 
 function getRouteUrl(route: string) {
@@ -71,13 +81,9 @@ test('acceptance 07: with Pousse on in Settings, a Garde won by 0 after all pass
   await pressControl('switch', 'Pousse: doubled round');
   await pressControl('tab', 'Home');
   await pressButton('New game');
-  for (const playerName of ['Camille', 'Hugo', 'Inès', 'Léo']) {
-    await pressButton(`Add ${playerName}`);
-  }
+  await seatPlayers(['Camille', 'Hugo', 'Inès', 'Léo']);
   await pressButton('Start');
-  await pressButton('New round');
-  await pressButton('All passed');
-  await pressButton('Save');
+  await recordPassedRound();
   await recordRound({ taker: 'Hugo', contract: 'Garde', oudlers: 2, points: 41 });
 
   expect(getDisplayedTotals()).toEqual({

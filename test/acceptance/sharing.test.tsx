@@ -1,9 +1,10 @@
 import { appendRounds, buildGame } from '@test/builders';
-import { renderApp, renderScoreboard } from '@test/render-app';
-import { getHeaderLabels, getRoundSentences } from '@test/screen-queries';
+import { decodeText } from '@test/format-helpers';
+import { renderApp, renderScoreboard, renderSummary } from '@test/render-app';
+import { getDisplayedTotals, getHeaderLabels, getRoundSentences } from '@test/screen-queries';
 import { openTestDatabase } from '@test/test-database';
 import { getLastSharedFile } from '@test/test-services';
-import { getDisplayedGameCode, scanCode } from '@test/transfer-helpers';
+import { getDisplayedGameCode, openImportWithPermission, scanCode } from '@test/transfer-helpers';
 import { pressButton } from '@test/user-actions';
 import { screen } from '@testing-library/react-native';
 
@@ -24,17 +25,6 @@ function buildFinishedGame() {
   return { ...playedGame, status: 'finished' };
 }
 
-function renderSummary() {
-  return renderApp({ games: [buildFinishedGame()], url: '/game/game-1/summary' });
-}
-
-async function openImportWithCameraDenied() {
-  const { services } = await renderApp();
-  services.camera.getPermission.mockResolvedValue('denied');
-  await pressButton('Import by QR');
-  return services;
-}
-
 test('acceptance 09: a finished game scanned on a second phone has an identical scoreboard', async () => {
   await renderScoreboard(buildFinishedGame());
   const originalHeaderLabels = getHeaderLabels();
@@ -49,6 +39,13 @@ test('acceptance 09: a finished game scanned on a second phone has an identical 
   await pressButton('Import the game');
 
   expect(getHeaderLabels()).toEqual(originalHeaderLabels);
+  expect(getDisplayedTotals()).toEqual({
+    Camille: '−18',
+    Hugo: '+192',
+    Inès: '−226',
+    Léo: '+122',
+    Margot: '−70',
+  });
   expect(getRoundSentences()).toEqual([
     'Round 1, Garde won by 10, taken by Hugo, with Léo, Camille −70, Hugo +140, Inès −70, Léo +70, Margot −70',
     'Round 2, All passed, Camille 0, Hugo 0, Inès 0, Léo 0',
@@ -58,7 +55,7 @@ test('acceptance 09: a finished game scanned on a second phone has an identical 
 });
 
 test('acceptance 10: without Premium, Export CSV opens Premium and shares nothing', async () => {
-  const { services } = await renderSummary();
+  const { services } = await renderSummary(buildFinishedGame());
 
   await pressButton('Export CSV, requires Premium');
 
@@ -67,13 +64,13 @@ test('acceptance 10: without Premium, Export CSV opens Premium and shares nothin
 });
 
 test('acceptance 10: after buying, Export CSV shares the header and one row per round', async () => {
-  const { services } = await renderSummary();
+  const { services } = await renderSummary(buildFinishedGame());
   await pressButton('Export CSV, requires Premium');
   await pressButton('Buy · €3.99');
 
   await pressButton('Export CSV');
 
-  const csvText = new TextDecoder().decode(getLastSharedFile(services).bytes);
+  const csvText = decodeText(getLastSharedFile(services).bytes);
   expect(csvText.trim().split('\r\n')).toEqual([
     'round,dealer,taker,contract,partner,oudlers,points,Camille,Hugo,Inès,Léo,Margot',
     '1,Camille,Hugo,garde,Léo,1,61,-70,140,-70,70,-70',
@@ -83,13 +80,13 @@ test('acceptance 10: after buying, Export CSV shares the header and one row per 
 });
 
 test('acceptance 12: with the camera denied, Import explains why it needs the camera', async () => {
-  await openImportWithCameraDenied();
+  await openImportWithPermission('denied');
 
   expect(screen.getByText(/^Tarot needs the camera to read a game’s QR code/)).toBeVisible();
 });
 
 test('acceptance 12: with the camera denied, Import links to the system settings', async () => {
-  const services = await openImportWithCameraDenied();
+  const services = await openImportWithPermission('denied');
 
   await pressButton('Open settings');
 

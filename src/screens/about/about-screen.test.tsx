@@ -10,7 +10,7 @@ jest.mock('expo-constants', () => {
 
 async function openAbout() {
   await renderApp({ url: '/settings' });
-  await pressButton('About');
+  await pressButton('About and privacy');
 }
 
 test('shows the version of the app config', async () => {

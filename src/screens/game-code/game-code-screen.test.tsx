@@ -17,14 +17,14 @@ function renderGameCode(roundCount: number) {
   return renderApp({ games: [game], url: `/game/${game.id}/code` });
 }
 
-test('30 rounds give a code with no density notice', async () => {
+test('a game of 30 rounds shows a code with no density notice', async () => {
   await renderGameCode(30);
 
   expect(screen.getByRole('img', { name: 'QR code of this game' })).toBeVisible();
   expect(screen.queryByRole('status')).toBeNull();
 });
 
-test('300 rounds give a dense code, with the game file beside it', async () => {
+test('a game of 300 rounds shows a dense code and offers the game file', async () => {
   await renderGameCode(300);
 
   expect(screen.getByRole('img', { name: 'QR code of this game' })).toBeVisible();

@@ -7,9 +7,11 @@ import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
 import { FlatList } from 'react-native';
 
-/** Each listed game, the current one included, has one actions button. */
+/** Each listed game, the current one included, has a button "Actions for <name>, <time>". */
 function getListedGameNames() {
-  return getLabels(/^Actions for /).map((label) => label.replace(/^Actions for |, [\d:]+$/g, ''));
+  return getLabels(/^Actions for /).map((label) =>
+    label.replace('Actions for ', '').replace(/, [\d:]+$/, ''),
+  );
 }
 
 /** One finished game a day, from "Evening 1", the newest, backwards. */

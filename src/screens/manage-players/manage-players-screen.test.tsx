@@ -28,7 +28,7 @@ function buildFullGame() {
   return unwrapResult(addPlayer(game, 'basile', 0));
 }
 
-describe('changes', () => {
+describe('seat changes', () => {
   test('a profile created inline starts at 0 in the chosen seat', async () => {
     await renderManagePlayers();
     await pressButton('New player');
@@ -109,7 +109,7 @@ describe('changes', () => {
   });
 });
 
-describe('refusals', () => {
+describe('active player limits', () => {
   test('removing is refused when 3 players are active', async () => {
     await renderManagePlayers(buildGame({ playerCount: 3 }));
 

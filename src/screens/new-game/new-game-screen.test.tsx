@@ -2,15 +2,13 @@ import { buildGame } from '@test/builders';
 import { pressHardwareBack } from '@test/device-events';
 import { relaunchApp, renderApp } from '@test/render-app';
 import { getHeaderLabels, getLabels } from '@test/screen-queries';
-import { changeText, pressButton, selectOption } from '@test/user-actions';
+import { changeText, pressButton, seatPlayers, selectOption } from '@test/user-actions';
 import { screen } from '@testing-library/react-native';
 
 async function renderNewGame(seatedPlayerNames = ['Camille', 'Hugo', 'Inès']) {
   const app = await renderApp();
   await pressButton('New game');
-  for (const playerName of seatedPlayerNames) {
-    await pressButton(`Add ${playerName}`);
-  }
+  await seatPlayers(seatedPlayerNames);
   return app;
 }
 
@@ -65,7 +63,7 @@ test('Random dealer can select the last seat', async () => {
   expect(getLabels(/Deals first$/)).toEqual(['Inès, Deals first']);
 });
 
-test('a returning table reaches an empty scoreboard in 3 taps from Home', async () => {
+test('a game with the players of the previous game starts in 3 taps from Home', async () => {
   const playerIds = ['rose', 'camille', 'hugo'];
   await renderApp({ games: [buildGame({ playerIds, status: 'finished', rounds: [{}] })] });
 

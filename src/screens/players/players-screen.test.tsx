@@ -63,7 +63,7 @@ describe('editor', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(expectedError);
   });
 
-  test('a rename that changes only the case reaches the existing game', async () => {
+  test('a rename that changes only the case propagates to the existing game', async () => {
     await renderPlayers();
     await pressPlayerAction('Hugo', 'Name and colour');
 
@@ -73,7 +73,7 @@ describe('editor', () => {
     expect(getDisplayedTotals()).toEqual({ Camille: '+100', HUGO: '−50', Inès: '−50' });
   });
 
-  test('the back button asks before discarding a typed name', async () => {
+  test('the back button shows a confirmation before discarding a typed name', async () => {
     await renderPlayers();
     await pressButton('New player');
     changeText('Name', 'Fanny');
@@ -83,7 +83,7 @@ describe('editor', () => {
     expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
   });
 
-  test('the back button asks before discarding a changed colour', async () => {
+  test('the back button shows a confirmation before discarding a changed colour', async () => {
     await renderPlayers();
     await pressPlayerAction('Hugo', 'Name and colour');
     await pressControl('radio', 'Olive');
@@ -124,7 +124,7 @@ describe('removal', () => {
     expect(getLabels(/^Add /)).toEqual(['Add Camille', 'Add Élise', 'Add Inès']);
   });
 
-  test('archiving a profile unseats it from a game that was not started', async () => {
+  test('archiving a profile removes its seat in New game', async () => {
     await renderPlayers();
     await openNewGame();
     await pressButton('Add Hugo');

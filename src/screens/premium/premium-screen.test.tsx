@@ -55,7 +55,7 @@ describe('purchase', () => {
     expect(screen.getByRole('button', { name: 'Purchasing…' })).toBeBusy();
   });
 
-  test('a cancel shows no error and offers Buy again', async () => {
+  test('a cancellation shows no error and offers Buy again', async () => {
     await openPremium('cancelled');
 
     await pressButton(BUY_LABEL);
@@ -64,7 +64,7 @@ describe('purchase', () => {
     expect(screen.getByRole('button', { name: BUY_LABEL })).not.toBeBusy();
   });
 
-  test('a refusal by the store shows an error and unlocks nothing', async () => {
+  test('storeUnavailable shows an error and unlocks nothing', async () => {
     const { services } = await openPremium();
     jest
       .spyOn(services.purchase, 'purchase')
@@ -76,7 +76,7 @@ describe('purchase', () => {
     expect(screen.getByRole('button', { name: BUY_LABEL })).toBeVisible();
   });
 
-  test('a pending payment is explained', async () => {
+  test('a pending payment shows a notice', async () => {
     await openPremium('pending');
 
     await pressButton(BUY_LABEL);
@@ -106,7 +106,7 @@ describe('purchase', () => {
 });
 
 describe('restore', () => {
-  test('an account without the purchase is told that there is nothing to restore', async () => {
+  test('an account without the purchase shows "No purchase to restore"', async () => {
     await openPremium();
 
     await pressButton('Restore purchase');
@@ -115,7 +115,8 @@ describe('restore', () => {
   });
 
   test('an account with the purchase returns to the control, now unlocked', async () => {
-    const { purchase } = (await openPremium()).services;
+    const { services } = await openPremium();
+    const { purchase } = services;
     purchase.restore = async () => createSuccess(purchase.setOwned(true));
 
     await pressButton('Restore purchase');
@@ -125,7 +126,7 @@ describe('restore', () => {
 });
 
 describe('entitlement', () => {
-  test('the cached entitlement holds on an offline launch', async () => {
+  test('the cached entitlement applies on an offline launch', async () => {
     const { database } = await openPremium();
     await pressButton(BUY_LABEL);
 

@@ -12,13 +12,13 @@ test.each([
   { playerCount: 3, expected: ['Cards each, 24', 'Cards in the chien, 6'] },
   { playerCount: 4, expected: ['Cards each, 18', 'Cards in the chien, 6'] },
   { playerCount: 7, expected: ['Cards each, 15', 'Cards in the chien, 3'] },
-])('shows the deal for a table of $playerCount', async ({ playerCount, expected }) => {
+])('shows the deal format for $playerCount players', async ({ playerCount, expected }) => {
   await renderReference({ playerCount });
 
   expect(getLabels(/^Cards /)).toEqual(expected);
 });
 
-test('shows the poignée values of the game with the trump counts of its table', async () => {
+test('shows the poignée values of the game with the trump counts for its player count', async () => {
   const rules = { poignee: { simple: 25, double: 50, triple: 75 } };
 
   await renderReference({ playerCount: 3, rules });

@@ -57,13 +57,29 @@ describe('edit', () => {
     expect(screen.getByRole('button', { name: 'Bonuses, Misère, Hugo' })).toBeVisible();
   });
 
-  test('uses the current rules, and says that they have changed', async () => {
+  test('uses the current rules', async () => {
     await renderScoreboard(changeGameRules(buildGame({ rounds: [{}] }), buildRules({ base: 30 })));
 
     await openRound(1);
 
     expect(getPreviewLabels()).toContain('Hugo −60');
+  });
+
+  test('shows a notice when the rules have changed since the round was scored', async () => {
+    await renderScoreboard(changeGameRules(buildGame({ rounds: [{}] }), buildRules({ base: 30 })));
+
+    await openRound(1);
+
     expect(screen.getByRole('status', { name: /^The rules have changed/ })).toBeVisible();
+  });
+
+  test('shows the margin when the stored pointsMode is margin', async () => {
+    const game = buildGame({ rounds: [{ takerPoints: 38 }] });
+    await renderScoreboard(game, { settings: { pointsMode: 'margin' } });
+
+    await openRound(1);
+
+    expect(screen.getByRole('radio', { name: 'Lost by, 38 points, 3' })).toBeChecked();
   });
 
   test('Discard after the back button leaves the round unchanged', async () => {
@@ -79,7 +95,7 @@ describe('edit', () => {
 });
 
 describe('insert and delete', () => {
-  test('a forgotten round is inserted before the opened round', async () => {
+  test('Insert adds a round before the opened round', async () => {
     await renderScoreboard(buildGame({ rounds: [{}, { contract: 'petite' }] }));
     await openRound(2);
 
@@ -94,7 +110,7 @@ describe('insert and delete', () => {
     ]);
   });
 
-  test('Insert asks before discarding an unsaved edit', async () => {
+  test('Insert shows a confirmation before discarding an unsaved edit', async () => {
     await renderScoreboard(buildGame({ rounds: [{}] }));
     await openRound(1);
     await typeOnKeypad(60);
@@ -181,6 +197,38 @@ describe('dealer and dead players', () => {
 
     expect(getHeaderLabels()).toContain('Léo, −50, Dealer');
   });
+
+  test('a dead dealer can pay a penalty once the dead player is corrected', async () => {
+    await renderScoreboard(buildGame({ playerCount: 6 }), {
+      url: '/game/game-1/round?mode=penalty',
+    });
+
+    await pressButton('Dealer and dead players');
+    await pressControl('checkbox', 'Dead this round, Camille');
+    await pressControl('checkbox', 'Dead this round, Noé');
+    await pressButton('Apply');
+    await selectOption('Who pays', 'Camille');
+
+    expect(getPreviewLabels()).toEqual([
+      'Camille −40',
+      'Hugo +10',
+      'Inès +10',
+      'Léo +10',
+      'Margot +10',
+    ]);
+  });
+
+  test('a player who was wrongly paused can be added to a recorded round', async () => {
+    const pausedGame = unwrapResult(pausePlayer(buildGame(), 'leo'));
+    await renderScoreboard(appendRounds(pausedGame, [{}]));
+    await openRound(1);
+
+    await pressButton(/^Round 1, Camille deals/);
+    await pressControl('checkbox', 'Also at the table, Léo');
+    await pressButton('Apply');
+
+    expect(getPreviewLabels()).toEqual(['Camille +150', 'Hugo −50', 'Inès −50', 'Léo −50']);
+  });
 });
 
 describe('imported round', () => {
@@ -204,62 +252,4 @@ describe('imported round', () => {
 
     expect(screen.getByRole('status', { name: /must add up to 0, not \+10\./ })).toBeVisible();
   });
-});
-
-describe('stale route', () => {
-  test.each([
-    { url: '/game/deleted/round', expected: 'Game not found' },
-    { url: '/game/game-1/round?mode=edit&roundId=deleted', expected: 'Round not found' },
-  ])('$url shows "$expected"', async ({ url, expected }) => {
-    await renderScoreboard(buildGame(), { url });
-
-    expect(screen.getByRole('heading', { name: expected })).toBeVisible();
-  });
-
-  test('Back to Home opens Home', async () => {
-    await renderScoreboard(buildGame(), { url: '/game/deleted' });
-
-    await pressButton('Back to Home');
-
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
-  });
-});
-
-test('a dead dealer can pay a penalty once the dead player is corrected', async () => {
-  await renderScoreboard(buildGame({ playerCount: 6 }), { url: '/game/game-1/round?mode=penalty' });
-
-  await pressButton('Dealer and dead players');
-  await pressControl('checkbox', 'Dead this round, Camille');
-  await pressControl('checkbox', 'Dead this round, Noé');
-  await pressButton('Apply');
-  await selectOption('Who pays', 'Camille');
-
-  expect(getPreviewLabels()).toEqual([
-    'Camille −40',
-    'Hugo +10',
-    'Inès +10',
-    'Léo +10',
-    'Margot +10',
-  ]);
-});
-
-test('an edit shows the margin when that is the remembered mode', async () => {
-  const game = buildGame({ rounds: [{ takerPoints: 38 }] });
-  await renderScoreboard(game, { settings: { pointsMode: 'margin' } });
-
-  await openRound(1);
-
-  expect(screen.getByRole('radio', { name: 'Lost by, 38 points, 3' })).toBeChecked();
-});
-
-test('a player who was wrongly paused can be added to a recorded round', async () => {
-  const pausedGame = unwrapResult(pausePlayer(buildGame(), 'leo'));
-  await renderScoreboard(appendRounds(pausedGame, [{}]));
-  await openRound(1);
-
-  await pressButton(/^Round 1, Camille deals/);
-  await pressControl('checkbox', 'Also at the table, Léo');
-  await pressButton('Apply');
-
-  expect(getPreviewLabels()).toEqual(['Camille +150', 'Hugo −50', 'Inès −50', 'Léo −50']);
 });

@@ -6,7 +6,7 @@ import { confirmSeatChanges, openRound } from '@test/scoreboard-actions';
 import { getDisplayedTotals, getRoundSentences } from '@test/screen-queries';
 import {
   fillRound,
-  getOptionName,
+  getOptionPattern,
   pressButton,
   pressPlayerHeader,
   recordRound,
@@ -31,8 +31,10 @@ describe('process death', () => {
     await pressButton('Resume');
     await pressButton('Continue round');
 
-    expect(screen.getByRole('radio', { name: getOptionName('Taker', 'Hugo') })).toBeChecked();
-    expect(screen.getByRole('radio', { name: getOptionName('Contract', 'Petite') })).toBeChecked();
+    expect(screen.getByRole('radio', { name: getOptionPattern('Taker', 'Hugo') })).toBeChecked();
+    expect(
+      screen.getByRole('radio', { name: getOptionPattern('Contract', 'Petite') }),
+    ).toBeChecked();
   });
 
   test('a draft is restored when the app enters the background before the debounce', async () => {
@@ -89,7 +91,7 @@ describe('seat changes', () => {
     await pressButton('Manage players');
   });
 
-  test('a draft whose taker was paused asks for the taker', async () => {
+  test('a draft whose taker was paused prompts for the taker', async () => {
     await pressButton('Pause Hugo');
     await confirmSeatChanges();
 
@@ -108,7 +110,7 @@ describe('seat changes', () => {
     expect(getDisplayedTotals()).toEqual({ Camille: '−50', Hugo: '0', Inès: '−50', Léo: '+100' });
   });
 
-  test('a draft asks for the partner after a fifth player joins', async () => {
+  test('a draft prompts for the partner after a fifth player joins', async () => {
     await pressButton('Add Rose');
     await pressButton('After Léo');
     await confirmSeatChanges();

@@ -24,7 +24,7 @@ async function selectPointsMode(modeTitle: string) {
 }
 
 describe('steps', () => {
-  test('an ordinary round takes 6 taps', async () => {
+  test('a 4-player round without bonuses takes 6 taps', async () => {
     await renderScoreboard(buildGame());
 
     await pressPlayerHeader('Hugo');

@@ -1,19 +1,18 @@
 import { buildDefaultRounds, buildGame } from '@test/builders';
 import { relaunchApp, renderApp, renderScoreboard } from '@test/render-app';
+import { pressMenuItem } from '@test/scoreboard-actions';
 import {
   getDisplayedTotals,
   getHeaderLabels,
   getLabels,
   getRoundSentences,
 } from '@test/screen-queries';
-import { pressButton, pressControl, recordRound } from '@test/user-actions';
+import { pressButton, pressControl, recordRound, seatPlayers } from '@test/user-actions';
 import { screen } from '@testing-library/react-native';
 
 async function startGameWithVariant(variantName: string) {
   const app = await renderApp({ url: '/new-game' });
-  for (const playerName of ['Camille', 'Hugo', 'Inès']) {
-    await pressButton(`Add ${playerName}`);
-  }
+  await seatPlayers(['Camille', 'Hugo', 'Inès']);
   await pressButton('Rules, Official');
   await pressControl('switch', variantName);
   await pressButton('Save');
@@ -21,15 +20,10 @@ async function startGameWithVariant(variantName: string) {
   return app;
 }
 
-async function openGameRules() {
-  await pressButton('More actions');
-  await pressButton('Rules of this game');
-}
-
 /** Two Gardes won by 0, worth 50 each, and 40 each with the unsaved fixed values. */
 async function selectFixedValuesMidGame() {
   const app = await renderScoreboard(buildGame({ rounds: buildDefaultRounds(2) }));
-  await openGameRules();
+  await pressMenuItem('Rules of this game');
   await pressControl('switch', 'Fixed contract values');
   return app;
 }
@@ -53,7 +47,7 @@ describe('in New game', () => {
 });
 
 describe('mid-game', () => {
-  test('a notice says that older rounds keep their values', async () => {
+  test('a notice states that older rounds keep their values', async () => {
     await selectFixedValuesMidGame();
 
     expect(screen.getByRole('status')).toHaveTextContent(
@@ -75,7 +69,7 @@ describe('mid-game', () => {
 
   test('Always four-handed makes the dealer of 5 players dead', async () => {
     await renderScoreboard(buildGame({ playerCount: 5 }));
-    await openGameRules();
+    await pressMenuItem('Rules of this game');
 
     await pressControl('switch', 'Always four-handed');
     await pressButton('Save');
@@ -85,7 +79,7 @@ describe('mid-game', () => {
 
   test('a game keeps its custom values when a variant is saved without Premium', async () => {
     await renderScoreboard(buildGame({ rules: { base: 50 } }));
-    await openGameRules();
+    await pressMenuItem('Rules of this game');
 
     await pressControl('switch', 'Misère');
     await pressButton('Save');
@@ -112,7 +106,7 @@ describe('Recompute all', () => {
   test('rescores older rounds, also after the change was saved earlier', async () => {
     await selectFixedValuesMidGame();
     await pressButton('Save');
-    await openGameRules();
+    await pressMenuItem('Rules of this game');
 
     await pressButton('Recompute all');
     await pressButton('Recompute');
@@ -133,6 +127,7 @@ describe('Recompute all', () => {
   test('succeeds on a retry after a failed write', async () => {
     const { database } = await selectFixedValuesMidGame();
     await pressButton('Recompute all');
+    // Statement 1 is BEGIN, so statement 3 fails after a first row is written.
     database.failStatement(3);
     await pressButton('Recompute');
 

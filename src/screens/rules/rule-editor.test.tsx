@@ -29,7 +29,7 @@ describe('sample round, a contract won by 6', () => {
     ['switch', 'Extra contract: Pousse', ['Taker +141', 'Defender −47']],
     ['switch', 'Fixed contract values', ['Taker +138', 'Defender −46']],
     ['radio', 'Round the margin, To nearest 10', ['Taker +210', 'Defender −70']],
-  ])('follows the %s "%s" without Premium', async (role, name, expectedDeltas) => {
+  ])('is rescored by the %s "%s" without Premium', async (role, name, expectedDeltas) => {
     await openVariants();
 
     await pressControl(role, name);
@@ -37,7 +37,7 @@ describe('sample round, a contract won by 6', () => {
     expect(getSampleDeltas()).toEqual(expectedDeltas);
   });
 
-  test('follows a value while it is typed', async () => {
+  test('is rescored while a value is typed', async () => {
     await openScoreValues();
 
     changeText('Garde sans', '5');
@@ -104,7 +104,17 @@ describe('score values', () => {
     expect(screen.getByLabelText('Base value')).toHaveDisplayValue('30');
   });
 
-  test('a locked value opens Premium and is editable after buying, with unsaved variants kept', async () => {
+  test('a locked value is editable after buying Premium from it', async () => {
+    await openVariants();
+    await pressControl('radio', 'Score values');
+
+    await pressButton('Base value, 25, requires Premium');
+    await pressButton('Buy · €3.99');
+
+    expect(screen.getByLabelText('Base value')).toHaveDisplayValue('25');
+  });
+
+  test('an unsaved variant keeps its value field after buying Premium', async () => {
     await openVariants();
     await pressControl('switch', 'Misère');
     await pressControl('radio', 'Score values');
@@ -138,7 +148,7 @@ describe('Reset to defaults', () => {
   });
 });
 
-describe('leaving', () => {
+describe('discard guard', () => {
   test('Keep editing keeps the unsaved change', async () => {
     await openVariants();
     await pressControl('switch', 'Always four-handed');

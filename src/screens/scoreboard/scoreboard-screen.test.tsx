@@ -2,7 +2,7 @@ import { buildDefaultRounds, buildGame, GAME_START_TIME } from '@test/builders';
 import { relaunchApp, renderApp, renderScoreboard } from '@test/render-app';
 import { deleteRecordedRound, openRound, pressMenuItem } from '@test/scoreboard-actions';
 import { getHeaderLabels, getLabels, getRoundSentences } from '@test/screen-queries';
-import { fillRound, pressButton, recordRound, typeOnKeypad } from '@test/user-actions';
+import { fillRound, pickDate, pressButton, recordRound, typeOnKeypad } from '@test/user-actions';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 import { useKeepAwake } from 'expo-keep-awake';
@@ -13,6 +13,22 @@ jest.mock('expo-keep-awake');
 const ONE_ROUND_GAME = buildGame({ rounds: [{}] });
 const ONE_ROUND_HEADERS = ['Camille, +150, Leader', 'Hugo, −50, Dealer', 'Inès, −50', 'Léo, −50'];
 const PREVIOUS_DAY_TIME = subDays(GAME_START_TIME, 1).getTime();
+
+/** Jest has no layout, so this reports a viewport to the list before the scroll event. */
+function scrollRoundList(offset: number) {
+  const roundList = screen.UNSAFE_getAllByType(FlatList).find(({ props }) => props.inverted);
+  const layout = { x: 0, y: 0, width: 390, height: 500 };
+  fireEvent(roundList, 'layout', { nativeEvent: { layout } });
+  fireEvent(roundList, 'scroll', { nativeEvent: { contentOffset: { y: offset } } });
+  return roundList;
+}
+
+/** Renders a scoreboard of 8 players, 360 pt wide, at `fontScale`. */
+async function measureScoreFontSize(fontScale: number) {
+  const game = buildGame({ playerCount: 8, rounds: [{}] });
+  await renderScoreboard(game, { window: { width: 360, fontScale } });
+  return StyleSheet.flatten(screen.getAllByText('+200').at(-1).props.style).fontSize;
+}
 
 describe('Undo', () => {
   test('reverts a saved round and the dealer, in the database too', async () => {
@@ -66,7 +82,7 @@ describe('finish and resume', () => {
     expect(screen.getByRole('status')).toHaveTextContent(/is not counted/);
   });
 
-  test('a resumed game has its totals and its dealer', async () => {
+  test('a resumed game keeps its totals and its dealer', async () => {
     await renderScoreboard({ ...ONE_ROUND_GAME, status: 'finished' });
 
     await pressButton('Resume');
@@ -130,10 +146,7 @@ describe('rows', () => {
 
   test('saving round 21 scrolls to its row', async () => {
     await renderScoreboard(buildGame({ rounds: buildDefaultRounds(20) }));
-    const roundList = screen.UNSAFE_getAllByType(FlatList).find(({ props }) => props.inverted);
-    const layout = { x: 0, y: 0, width: 390, height: 500 };
-    fireEvent(roundList, 'layout', { nativeEvent: { layout } });
-    fireEvent(roundList, 'scroll', { nativeEvent: { contentOffset: { y: 300 } } });
+    const roundList = scrollRoundList(300);
     const scrollSpy = jest.spyOn(roundList.instance, 'scrollToOffset');
 
     await recordRound();
@@ -150,11 +163,6 @@ describe('rows', () => {
   });
 
   test('with 8 players, a fontScale of 2 at least doubles the font size of a score', async () => {
-    const game = buildGame({ playerCount: 8, rounds: [{}] });
-    const measureScoreFontSize = async (fontScale: number) => {
-      await renderScoreboard(game, { window: { width: 360, fontScale } });
-      return StyleSheet.flatten(screen.getAllByText('+200').at(-1).props.style).fontSize;
-    };
     const defaultFontSize = await measureScoreFontSize(1);
     screen.unmount();
 
@@ -169,7 +177,7 @@ describe('corrections', () => {
     await renderScoreboard(ONE_ROUND_GAME);
     await pressMenuItem('Change the date');
 
-    fireEvent(screen.getByLabelText('Date of the game'), 'change', PREVIOUS_DAY_TIME);
+    pickDate('Date of the game', PREVIOUS_DAY_TIME);
     await pressButton('Save');
 
     expect(screen.getByRole('heading', { name: 'Friday 8 January' })).toBeVisible();

@@ -1,6 +1,6 @@
 import { buildGame, type RoundOverrides } from '@test/builders';
 import { renderScoreboard } from '@test/render-app';
-import { getLabels } from '@test/screen-queries';
+import { getRankingLabels } from '@test/screen-queries';
 import { pressButton } from '@test/user-actions';
 import { screen } from '@testing-library/react-native';
 
@@ -12,14 +12,10 @@ async function renderStandings(rounds: RoundOverrides[]) {
   await pressButton('Standings');
 }
 
-function getStandingLabels() {
-  return getLabels(/^\d(st|nd|rd|th), /);
-}
-
-test('lists players by rank, with the gap to the leader and the last movement', async () => {
+test('lists players by rank, with the gap to the leader and the last rank change', async () => {
   await renderStandings(LEAD_CHANGE_ROUNDS);
 
-  expect(getStandingLabels()).toEqual([
+  expect(getRankingLabels()).toEqual([
     '1st, Hugo, +150, Leader, last round +200, up 1 place',
     '2nd, Camille, 0, 150 behind, last round −100, down 1 place',
     '3rd, Inès, −150, 300 behind, last round −100, down 1 place',
@@ -29,7 +25,7 @@ test('lists players by rank, with the gap to the leader and the last movement', 
 test('two tied leaders rank 1, 1, 3', async () => {
   await renderStandings([{ takerId: 'ines', takerPoints: 16 }]);
 
-  expect(getStandingLabels().map((label) => label.slice(0, 3))).toEqual(['1st', '1st', '3rd']);
+  expect(getRankingLabels().map((label) => label.slice(0, 3))).toEqual(['1st', '1st', '3rd']);
 });
 
 test('the chart has a text alternative', async () => {

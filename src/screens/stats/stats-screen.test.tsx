@@ -1,36 +1,33 @@
-import { buildGame, type GameOverrides } from '@test/builders';
+import { buildGame, buildTiedGame } from '@test/builders';
 import { changeAppState } from '@test/device-events';
 import { advanceTime, renderApp } from '@test/render-app';
+import { openRound } from '@test/scoreboard-actions';
 import { getLabels } from '@test/screen-queries';
 import type { TestDatabase } from '@test/test-database';
-import { fillRound, pressButton, pressControl, typeOnKeypad } from '@test/user-actions';
+import { fillRound, pickDate, pressButton, pressControl, typeOnKeypad } from '@test/user-actions';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-/** Round ids are `<title>-<roundNumber>`, so that they are unique across games. */
-function buildTitledGame(title: string, { rounds, ...overrides }: GameOverrides) {
-  return buildGame({
-    id: title,
-    title,
-    rounds: rounds.map((round, index) => ({ id: `${title}-${index + 1}`, ...round })),
-    ...overrides,
-  });
-}
-
 /** Finished, 10 rounds: Camille +1250, Hugo -150, Inès -550, Léo -550. */
-const OFFICE_GAME = buildTitledGame('Office', {
+const OFFICE_GAME = buildGame({
+  id: 'office',
+  title: 'Office',
   createdAt: new Date(2026, 10, 20, 12).getTime(),
   status: 'finished',
   rounds: [{ takerId: 'hugo', contract: 'gardeSans' }, ...Array(9).fill({ takerId: 'camille' })],
 });
 
 /** In progress today, 2 rounds: Camille -162, Hugo +231, Margot -69. */
-const FAMILY_GAME = buildTitledGame('Family', {
+const FAMILY_GAME = buildGame({
+  id: 'family',
+  title: 'Family',
   playerIds: ['camille', 'hugo', 'margot'],
   rounds: [
     { takerId: 'camille', contract: 'petite', takerPoints: 35 },
     { takerId: 'hugo', contract: 'gardeSans' },
   ],
 });
+
+const HIGHLIGHT_STYLE = { backgroundColor: '#FFFFFF' };
 
 /** The statistics loader yields to the event loop before each query. */
 function runStatisticsQueries() {
@@ -43,27 +40,33 @@ async function renderStats(options = {}) {
   return app;
 }
 
-async function pressAndReload(role: string, name: string | RegExp) {
+async function pressAndRunQueries(role: string, name: string | RegExp) {
   await pressControl(role, name);
   await runStatisticsQueries();
 }
 
 async function selectPeriod(periodName: string) {
   await pressButton(/^Period, /);
-  await pressAndReload('radio', periodName);
+  await pressAndRunQueries('radio', periodName);
 }
 
 function getTileLabels() {
   return getLabels(/^[+−—\d]+ (games?|rounds?|players?|wins?|average score)$/);
 }
 
-/** The name and figure of each row, such as "Camille +1088". */
+/** The name and value of each row, such as "Camille +1088". */
 function getLeaderboardRows() {
   return getLabels(/games? · \d+ rounds?$/).map((label) => label.split(', ').slice(0, 2).join(' '));
 }
 
+/** The label of a row omits its rank, so this reads the row's single-digit text. */
+function getLeaderboardRank(playerName: string) {
+  const row = screen.getByRole('button', { name: new RegExp(`^${playerName}, `) });
+  return within(row).getByText(/^\d$/).props.children;
+}
+
 describe('states', () => {
-  test('a game without rounds gives the empty state', async () => {
+  test('a game without rounds shows the empty state', async () => {
     await renderStats({ games: [buildGame()] });
 
     expect(screen.getByRole('heading', { name: 'Play a round to see stats' })).toBeVisible();
@@ -84,12 +87,12 @@ describe('without Premium', () => {
   test('a player has games, wins and the average of finished games', async () => {
     await renderStats();
 
-    await pressAndReload('radio', 'Camille');
+    await pressAndRunQueries('radio', 'Camille');
 
     expect(getTileLabels()).toEqual(['2 games', '1 win', '+1250 average score']);
   });
 
-  test('locked cards say what they hold and show no figure', async () => {
+  test('locked cards show their description and no value', async () => {
     await renderStats();
 
     expect(getLabels(/requires Premium$|^Best round, /)).toEqual([
@@ -98,12 +101,12 @@ describe('without Premium', () => {
     ]);
   });
 
-  test('buying from a locked card returns to the detailed figures of the same player', async () => {
+  test('buying from a locked card returns to the detailed statistics of the same player', async () => {
     await renderStats();
-    await pressAndReload('radio', 'Camille');
+    await pressAndRunQueries('radio', 'Camille');
 
     await pressButton(/^Contracts, /);
-    await pressAndReload('button', 'Buy · €3.99');
+    await pressAndRunQueries('button', 'Buy · €3.99');
 
     expect(screen.getByRole('group', { name: 'Rounds taken, 83%, 10 of 12' })).toBeVisible();
   });
@@ -124,9 +127,8 @@ describe('All', () => {
     },
   );
 
-  test('each tied winner gets a win', async () => {
-    const rounds = [{ takerId: 'ines', takerPoints: 16 }];
-    await renderStats({ games: [buildGame({ playerCount: 3, status: 'finished', rounds })] });
+  test('totals of +100, +100 and −200 count a win for both winners', async () => {
+    await renderStats({ games: [buildTiedGame()] });
 
     expect(getLeaderboardRows()).toEqual(['Camille 1', 'Hugo 1', 'Inès 0']);
   });
@@ -136,8 +138,8 @@ describe('All', () => {
 
     await pressControl('radio', 'Total');
 
-    const tiedRows = screen.getAllByRole('button', { name: /^(Inès|Léo), / });
-    expect(tiedRows.map((row) => within(row).getByText(/^\d$/).props.children)).toEqual([3, 3]);
+    expect(getLeaderboardRank('Inès')).toBe(3);
+    expect(getLeaderboardRank('Léo')).toBe(3);
   });
 
   test('the contract distribution shows each rate with its sample size', async () => {
@@ -156,7 +158,7 @@ describe('one player', () => {
   test('success by contract shows a dash for a contract never taken', async () => {
     await renderStats({ store: 'owned' });
 
-    await pressAndReload('radio', 'Camille');
+    await pressAndRunQueries('radio', 'Camille');
 
     expect(getLabels(/^(Petite|Garde)/)).toEqual([
       'Petite, 0%, 0 of 1',
@@ -169,7 +171,7 @@ describe('one player', () => {
   test('the average as taker is shown as card points and as score', async () => {
     await renderStats({ store: 'owned' });
 
-    await pressAndReload('radio', 'Camille');
+    await pressAndRunQueries('radio', 'Camille');
 
     expect(getLabels(/^(Average card points|Taker), /)).toEqual([
       'Average card points, 40.4',
@@ -179,20 +181,19 @@ describe('one player', () => {
 
   test('the best round opens its game with that round highlighted', async () => {
     await renderStats({ store: 'owned' });
-    await pressAndReload('radio', 'Hugo');
+    await pressAndRunQueries('radio', 'Hugo');
 
     await pressButton(/^Best round, \+300, /);
 
     expect(screen.getByRole('heading', { name: 'Office' })).toBeVisible();
-    expect(screen.getByRole('button', { name: /^Round 1, / })).toHaveStyle({
-      backgroundColor: '#FFFFFF',
-    });
+    expect(screen.getByRole('button', { name: /^Round 1, / })).toHaveStyle(HIGHLIGHT_STYLE);
+    expect(screen.getByRole('button', { name: /^Round 2, / })).not.toHaveStyle(HIGHLIGHT_STYLE);
   });
 
   test('a profile in Players opens its statistics', async () => {
     await renderStats({ url: '/players' });
 
-    await pressAndReload('button', 'Margot, 1 game');
+    await pressAndRunQueries('button', 'Margot, 1 game');
 
     expect(getTileLabels()).toEqual(['1 game', '0 wins', '— average score']);
   });
@@ -215,9 +216,9 @@ describe('filters', () => {
     await renderStats();
     await selectPeriod('Custom dates');
 
-    fireEvent(screen.getByLabelText('From'), 'change', midnight);
-    fireEvent(screen.getByLabelText('To'), 'change', midnight);
-    await pressAndReload('button', 'Apply');
+    pickDate('From', midnight);
+    pickDate('To', midnight);
+    await pressAndRunQueries('button', 'Apply');
 
     expect(getTileLabels()).toEqual(['1 game', '10 rounds', '4 players']);
   });
@@ -226,12 +227,12 @@ describe('filters', () => {
     await renderStats({ games: [OFFICE_GAME] });
     await selectPeriod('This month');
 
-    await pressAndReload('button', 'Show everything');
+    await pressAndRunQueries('button', 'Show everything');
 
     expect(getTileLabels()).toEqual(['1 game', '10 rounds', '4 players']);
   });
 
-  test('This month follows the calendar when the app returns in the next month', async () => {
+  test('This month is recalculated on foreground in the next month', async () => {
     await renderStats();
     await selectPeriod('This month');
     await pressControl('tab', 'Home');
@@ -239,19 +240,19 @@ describe('filters', () => {
 
     jest.setSystemTime(new Date(2027, 1, 1, 9));
     await changeAppState('active');
-    await pressAndReload('tab', 'Stats');
+    await pressAndRunQueries('tab', 'Stats');
 
     expect(screen.getByRole('heading', { name: 'No rounds to show' })).toBeVisible();
   });
 
-  test('the table filter keeps the games where every selected player sat', async () => {
+  test('the table filter keeps the games in which every selected player has a seat', async () => {
     await renderStats();
     await pressControl('radio', 'Total');
 
     await pressButton('Filter by table');
     await pressControl('switch', 'Camille');
     await pressControl('switch', 'Margot');
-    await pressAndReload('button', 'Done');
+    await pressAndRunQueries('button', 'Done');
 
     expect(getLeaderboardRows()).toEqual(['Hugo +231', 'Margot −69', 'Camille −162']);
   });
@@ -263,21 +264,21 @@ describe('in a background tab', () => {
     await pressButton('Resume');
     await fillRound();
     const statementCount = database.executedStatements.length;
-    await pressAndReload('button', 'Save');
+    await pressAndRunQueries('button', 'Save');
     return database.executedStatements.slice(statementCount);
   }
 
-  test('the figures follow an edited round', async () => {
+  test('the statistics update after a round is edited', async () => {
     await renderStats({ games: [FAMILY_GAME] });
     await pressControl('radio', 'Total');
     await pressControl('tab', 'Home');
     await pressButton('Resume');
 
-    await pressButton(/^Round 1, /);
+    await openRound(1);
     await typeOnKeypad(41);
     await pressButton('Save');
     await pressButton('Back');
-    await pressAndReload('tab', 'Stats');
+    await pressAndRunQueries('tab', 'Stats');
 
     expect(getLeaderboardRows()).toEqual(['Hugo +175', 'Camille −50', 'Margot −125']);
   });

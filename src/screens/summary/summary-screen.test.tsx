@@ -1,7 +1,12 @@
 import { createSamplePlayers } from '@dev/fixtures/sample-players';
-import { buildGame } from '@test/builders';
-import { renderApp } from '@test/render-app';
-import { getDisplayedTotals, getHeaderLabels, getLabels } from '@test/screen-queries';
+import { buildGame, buildTiedGame } from '@test/builders';
+import { renderSummary } from '@test/render-app';
+import {
+  getDisplayedTotals,
+  getHeaderLabels,
+  getLabels,
+  getRankingLabels,
+} from '@test/screen-queries';
 import { pressButton, recordRound } from '@test/user-actions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -17,30 +22,15 @@ const FINISHED_GAME = buildGame({
   ],
 });
 
-/** Totals of +100, +100 and -200. */
-const TIED_GAME = buildGame({
-  playerCount: 3,
-  status: 'finished',
-  rounds: [{ takerId: 'ines', takerPoints: 16 }],
-});
-
-function renderSummary(game = FINISHED_GAME, options = {}) {
-  return renderApp({ games: [game], url: `/game/${game.id}/summary`, ...options });
-}
-
 async function openImagePreview(game = FINISHED_GAME) {
   const { services } = await renderSummary(game);
   await pressButton('Share image');
   return services;
 }
 
-function getRankingLabels() {
-  return getLabels(/^\d+(st|nd|rd|th), /);
-}
-
 describe('ranking', () => {
   test('shows the rank and total of every player', async () => {
-    await renderSummary();
+    await renderSummary(FINISHED_GAME);
 
     expect(getRankingLabels().sort()).toEqual([
       '1st, Camille, +291',
@@ -51,7 +41,7 @@ describe('ranking', () => {
   });
 
   test('tied players share first place', async () => {
-    await renderSummary(TIED_GAME);
+    await renderSummary(buildTiedGame());
 
     expect(getRankingLabels().sort()).toEqual([
       '1st, Camille, +100',
@@ -63,7 +53,12 @@ describe('ranking', () => {
   test('a fourth tied winner is also first', async () => {
     await renderSummary(buildGame({ playerCount: 5, rounds: [{ takerPoints: 16 }] }));
 
-    expect(getLabels(/^1st, /)).toHaveLength(4);
+    expect(getLabels(/^1st, /).sort()).toEqual([
+      '1st, Hugo, +100',
+      '1st, Inès, +100',
+      '1st, Léo, +100',
+      '1st, Margot, +100',
+    ]);
   });
 
   test('a game in progress is not presented as final', async () => {
@@ -86,12 +81,13 @@ describe('chart', () => {
     { locationX: 140, pointLabel: 'Round 2', expectedTotal: 'Camille +241' },
     { locationX: 900, pointLabel: 'Round 5', expectedTotal: 'Camille +291' },
   ])(
-    'a touch at x = $locationX shows the totals of $pointLabel',
+    'a tap at x = $locationX shows the totals of $pointLabel',
     async ({ locationX, pointLabel, expectedTotal }) => {
-      await renderSummary();
+      await renderSummary(FINISHED_GAME);
       const chart = screen.getByRole('img', { name: /^Score chart over 5 rounds/ });
 
       fireEvent(chart, 'responderGrant', { nativeEvent: { locationX } });
+      fireEvent(chart, 'responderRelease', { nativeEvent: { locationX } });
 
       expect(screen.getByText(pointLabel)).toBeVisible();
       expect(screen.getByRole('group', { name: expectedTotal })).toBeVisible();
@@ -100,11 +96,16 @@ describe('chart', () => {
 });
 
 describe('contracts and highlights', () => {
-  test('contracts won and lost are counted overall and per player', async () => {
-    await renderSummary();
+  test('contracts won and lost are counted overall', async () => {
+    await renderSummary(FINISHED_GAME);
 
     expect(screen.getByText('3 contracts won')).toBeVisible();
     expect(screen.getByText('1 lost')).toBeVisible();
+  });
+
+  test('contracts won and lost are counted per player', async () => {
+    await renderSummary(FINISHED_GAME);
+
     expect(getLabels(/ lost$|Never took$/)).toEqual([
       'Camille, 2 won · 0 lost',
       'Hugo, 0 won · 1 lost',
@@ -122,7 +123,7 @@ describe('contracts and highlights', () => {
   });
 
   test('highlights name the best round, the most frequent taker and the longest lead', async () => {
-    await renderSummary();
+    await renderSummary(FINISHED_GAME);
 
     expect(getLabels(/^(Biggest win|Took most often|Most rounds in the lead), /)).toEqual([
       'Biggest win, +300, Inès · Round 5',
@@ -132,7 +133,7 @@ describe('contracts and highlights', () => {
   });
 
   test('Biggest win names every player who scored it in that round', async () => {
-    await renderSummary(TIED_GAME);
+    await renderSummary(buildTiedGame());
 
     expect(getLabels(/^Biggest win, /)).toEqual(['Biggest win, +100, Camille, Hugo · Round 1']);
   });
@@ -140,7 +141,7 @@ describe('contracts and highlights', () => {
 
 describe('Rematch', () => {
   test('seats the same players at 0 with the next dealer', async () => {
-    await renderSummary();
+    await renderSummary(FINISHED_GAME);
 
     await pressButton('Rematch');
 
@@ -159,7 +160,7 @@ describe('Rematch', () => {
 
 describe('image', () => {
   test('shows both tied winners', async () => {
-    await openImagePreview(TIED_GAME);
+    await openImagePreview(buildTiedGame());
 
     expect(screen.getByRole('heading', { name: 'Image' })).toBeVisible();
     expect(getLabels(/^1st, /).sort()).toEqual(['1st, Camille, +100', '1st, Hugo, +100']);
@@ -194,7 +195,7 @@ describe('image', () => {
     expect(screen.getByRole('status')).toHaveTextContent('Image saved to your photos');
   });
 
-  test('a denied photo permission is explained', async () => {
+  test('a denied photo permission shows a notice', async () => {
     const services = await openImagePreview();
     services.share.saveImage.mockResolvedValue('permissionDenied');
 
@@ -215,8 +216,8 @@ describe('image', () => {
 });
 
 describe('PDF', () => {
-  test('holds the rounds and the totals, without Premium', async () => {
-    const { services } = await renderSummary(TIED_GAME);
+  test('contains the rounds and the totals, without Premium', async () => {
+    const { services } = await renderSummary(buildTiedGame());
 
     await pressButton('Printable score sheet');
 
@@ -227,7 +228,7 @@ describe('PDF', () => {
     );
   });
 
-  test('keeps markup in a name as text', async () => {
+  test('escapes markup in a name', async () => {
     const players = createSamplePlayers(['<b>Zoé', 'Hugo', 'Inès']);
     const game = buildGame({ playerIds: players.map(({ id }) => id), rounds: [{}] });
     const { services } = await renderSummary(game, { players });

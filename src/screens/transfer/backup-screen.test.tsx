@@ -1,13 +1,12 @@
 import { SAMPLE_PLAYERS } from '@dev/fixtures/sample-players';
 import { buildDefaultRounds, buildGame, buildRules } from '@test/builders';
+import { omitRoundIds } from '@test/format-helpers';
 import { advanceTime, relaunchApp, renderApp } from '@test/render-app';
 import { getLabels } from '@test/screen-queries';
-import { openTestDatabase, type TestDatabase } from '@test/test-database';
+import { countStoredRows, openTestDatabase, type TestDatabase } from '@test/test-database';
 import { getLastSharedFile, setPickedFile } from '@test/test-services';
-import { countStoredRows } from '@test/transfer-helpers';
 import { pressButton, pressControl } from '@test/user-actions';
 import { screen } from '@testing-library/react-native';
-import { omit } from 'es-toolkit/object';
 
 import { selectAllGameIds } from '@/database/game-lookup-queries';
 import { selectGame } from '@/database/game-queries';
@@ -17,14 +16,7 @@ import { selectPreference } from '@/database/preference-queries';
 import { unwrapResult } from '@/domain/result';
 
 function buildTitledGame(title: string, roundCount: number) {
-  return buildGame({
-    id: title,
-    title,
-    rounds: buildDefaultRounds(roundCount).map((round, index) => ({
-      ...round,
-      id: `${title}-${index}`,
-    })),
-  });
+  return buildGame({ id: title, title, rounds: buildDefaultRounds(roundCount) });
 }
 
 /** Backup and restore yield to the event loop between batches of games. */
@@ -34,7 +26,7 @@ async function pressAndRunBatches(buttonName: string) {
   await advanceTime(50);
 }
 
-/** Creates a backup on a phone that holds `fixture`, then closes that app. */
+/** Creates a backup on a phone seeded with `fixture`, then closes that app. */
 async function createBackup(fixture) {
   const { database, services } = await renderApp({ url: '/backup', ...fixture });
   await pressAndRunBatches('Create a backup');
@@ -49,7 +41,6 @@ async function openRestorePreview(bytes: Uint8Array, options = {}) {
   return database;
 }
 
-/** A backup carries the day of each round, but neither its id nor its time. */
 async function readStoredData({ service }: TestDatabase) {
   const database = unwrapResult(await initializeDatabase(await service.openDatabase()));
   const games = selectAllGameIds(database)
@@ -58,13 +49,7 @@ async function readStoredData({ service }: TestDatabase) {
   return {
     settings: selectPreference(database, 'settings'),
     players: selectPlayers(database),
-    games: games.map((game) => ({
-      ...game,
-      rounds: game.rounds.map((round) => ({
-        ...omit(round, ['id']),
-        createdAt: new Date(round.createdAt).toDateString(),
-      })),
-    })),
+    games: games.map(omitRoundIds),
   };
 }
 
@@ -181,7 +166,7 @@ describe('a local game with 3 rounds, of which the backup has 2', () => {
   });
 });
 
-test('the local settings stay when "Restore the settings too" is off', async () => {
+test('the local settings are unchanged when "Restore the settings too" is off', async () => {
   const { bytes } = await createBackup({ settings: { theme: 'blue' } });
   await openRestorePreview(bytes);
 
@@ -192,7 +177,7 @@ test('the local settings stay when "Restore the settings too" is off', async () 
   expect(screen.getByRole('radio', { name: 'Green' })).toBeChecked();
 });
 
-test('a backup does not carry Premium', async () => {
+test('a backup does not restore the Premium entitlement', async () => {
   const { bytes } = await createBackup({ store: 'owned', settings: { theme: 'violet' } });
   const database = await openRestorePreview(bytes, { store: 'unavailable' });
 
@@ -202,16 +187,28 @@ test('a backup does not carry Premium', async () => {
   expect(screen.getByRole('radio', { name: 'Violet, requires Premium' })).not.toBeChecked();
 });
 
-test('a failed write shows an error, keeps the preview and stores nothing', async () => {
-  const { bytes } = await createBackup({ games: [buildTitledGame('Friday', 2)] });
-  const database = await openRestorePreview(bytes, { players: [] });
-  database.failStatement(8);
+describe('a failed write', () => {
+  async function runFailingRestore() {
+    const { bytes } = await createBackup({ games: [buildTitledGame('Friday', 2)] });
+    const database = await openRestorePreview(bytes, { players: [] });
+    // Statement 8 fails after the first profiles are inserted.
+    database.failStatement(8);
+    await pressAndRunBatches('Restore');
+    return database;
+  }
 
-  await pressAndRunBatches('Restore');
+  test('shows an error on the preview', async () => {
+    await runFailingRestore();
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/^Could not save/);
-  expect(screen.getByRole('group', { name: 'New games, 1' })).toBeVisible();
-  expect(countStoredRows(database, 'players')).toBe(0);
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Could not save/);
+    expect(screen.getByRole('group', { name: 'New games, 1' })).toBeVisible();
+  });
+
+  test('rolls back the inserted profiles', async () => {
+    const database = await runFailingRestore();
+
+    expect(countStoredRows(database, 'players')).toBe(0);
+  });
 });
 
 describe('a failed read', () => {

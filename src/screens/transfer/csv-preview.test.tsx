@@ -1,10 +1,10 @@
 import { buildDefaultRounds, buildGame } from '@test/builders';
-import { relaunchApp, renderApp } from '@test/render-app';
+import { relaunchApp, renderApp, renderSummary } from '@test/render-app';
 import { getDisplayedTotals, getRoundSentences } from '@test/screen-queries';
 import { getLastSharedFile } from '@test/test-services';
 import { pickImportFile } from '@test/transfer-helpers';
-import { pressButton, selectOption } from '@test/user-actions';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { pickDate, pressButton, selectOption } from '@test/user-actions';
+import { screen } from '@testing-library/react-native';
 
 const PLAIN_SHEET = 'Anne,Paul,Zoé\n100,-50,-50\n40,70,-110';
 
@@ -34,10 +34,10 @@ test('running totals keep a last row that equals the sum of the rows above', asy
   expect(getDisplayedTotals()).toEqual({ Anne: '+300', Paul: '−150', Zoé: '−150' });
 });
 
-test('the game takes the date picked in the preview', async () => {
+test('the game has the date picked in the preview', async () => {
   await openCsv(PLAIN_SHEET);
 
-  fireEvent(screen.getByLabelText('Date of the game'), 'change', new Date(2025, 6, 14).getTime());
+  pickDate('Date of the game', new Date(2025, 6, 14).getTime());
   await pressButton('Import the game');
 
   expect(screen.getByRole('heading', { name: '14 July 2025' })).toBeVisible();
@@ -62,11 +62,8 @@ test('an export saved again by a French spreadsheet is read without its title an
 });
 
 test('the export of a local game with two equal rounds is recognised as identical', async () => {
-  const exporter = await renderApp({
-    url: '/game/game-1/summary',
-    games: [buildGame({ rounds: buildDefaultRounds(2) })],
-    store: 'owned',
-  });
+  const game = buildGame({ rounds: buildDefaultRounds(2) });
+  const exporter = await renderSummary(game, { store: 'owned' });
   await pressButton('Export CSV');
   const { services } = await relaunchApp(exporter.database, { url: '/import' });
 

@@ -3,7 +3,13 @@ import { appendRounds, buildDefaultRounds, buildGame } from '@test/builders';
 import { changeAppState, pressHardwareBack } from '@test/device-events';
 import { renderApp } from '@test/render-app';
 import { getDisplayedTotals, getLabels } from '@test/screen-queries';
-import { buildGameCode, countStoredRows, pickImportFile, scanCode } from '@test/transfer-helpers';
+import { countStoredRows } from '@test/test-database';
+import {
+  buildGameCode,
+  openImportWithPermission,
+  pickImportFile,
+  scanCode,
+} from '@test/transfer-helpers';
 import { pressButton, pressControl } from '@test/user-actions';
 import { screen } from '@testing-library/react-native';
 
@@ -12,17 +18,10 @@ import { unwrapResult } from '@/domain/result';
 
 /** Camille +200, Hugo -100, Inès -100. */
 const GAME_CODE = buildGameCode(buildGame({ playerCount: 3, rounds: buildDefaultRounds(2) }));
-const GAME_SIZE = '3 players · 2 rounds';
+const GAME_SIZE_TEXT = '3 players · 2 rounds';
 
 function renderImport(options = {}) {
   return renderApp({ url: '/import', ...options });
-}
-
-async function openImportWithPermission(permission: string) {
-  const { services } = await renderApp();
-  services.camera.getPermission.mockResolvedValue(permission);
-  await pressButton('Import by QR');
-  return services.camera;
 }
 
 async function openPreview(options = {}) {
@@ -41,7 +40,7 @@ function getMappingLabels() {
 
 describe('camera', () => {
   test('the first visit explains the camera before the system prompt', async () => {
-    const camera = await openImportWithPermission('undetermined');
+    const { camera } = await openImportWithPermission('undetermined');
 
     expect(screen.getByText(/^The camera is used only to read/)).toBeVisible();
     expect(camera.requestPermission).not.toHaveBeenCalled();
@@ -56,7 +55,7 @@ describe('camera', () => {
   });
 
   test('a permission granted in the system settings starts the camera on foreground', async () => {
-    const camera = await openImportWithPermission('denied');
+    const { camera } = await openImportWithPermission('denied');
 
     camera.getPermission.mockResolvedValue('granted');
     await changeAppState('active');
@@ -81,7 +80,7 @@ describe('pictures and files', () => {
 
     await pressButton('From a picture');
 
-    expect(screen.getByText(GAME_SIZE)).toBeVisible();
+    expect(screen.getByText(GAME_SIZE_TEXT)).toBeVisible();
   });
 
   test('a picture without a code shows an error', async () => {
@@ -153,15 +152,27 @@ describe('preview', () => {
     expect(screen.getByLabelText('Camera')).toBeVisible();
     expect(countStoredRows(database, 'players')).toBe(0);
   });
+});
 
-  test('a failed write shows an error, keeps the preview and stores no profile', async () => {
+describe('a failed write', () => {
+  async function runFailingImport() {
     const { database } = await openPreview({ players: [] });
+    // Statement 6 fails after the profiles are inserted.
     database.failStatement(6);
-
     await pressButton('Import the game');
+    return database;
+  }
+
+  test('shows an error on the preview', async () => {
+    await runFailingImport();
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^Could not save/);
-    expect(screen.getByText(GAME_SIZE)).toBeVisible();
+    expect(screen.getByText(GAME_SIZE_TEXT)).toBeVisible();
+  });
+
+  test('rolls back the inserted profiles', async () => {
+    const database = await runFailingImport();
+
     expect(countStoredRows(database, 'players')).toBe(0);
   });
 });
@@ -191,10 +202,15 @@ describe('a game that is already on the phone', () => {
     expect(getDisplayedTotals().Camille).toBe('+300');
   });
 
-  test('a different version shows the first differing round and both totals', async () => {
+  test('a different version shows the first differing round', async () => {
     await openPreviewWithLocalRounds([{}, { takerId: 'hugo' }]);
 
     expect(screen.getByRole('status')).toHaveTextContent(/They differ from round 2\.$/);
+  });
+
+  test('a different version shows the local and incoming totals', async () => {
+    await openPreviewWithLocalRounds([{}, { takerId: 'hugo' }]);
+
     expect(getLabels(/, from /)).toEqual([
       'Camille, from +50 to +200',
       'Hugo, from +50 to −100',
@@ -234,6 +250,6 @@ describe('a game that is already on the phone', () => {
 
     await openPreview({ games: [localGame] });
 
-    expect(getLabels(/^Léo, from \+150 /)).toHaveLength(1);
+    expect(getLabels(/^Léo, from /)).toEqual(['Léo, from +150 to 0']);
   });
 });
