@@ -12,7 +12,7 @@ import {
 
 interface FakePurchaseService extends PurchaseService {
   /** Simulates a late purchase or a refund. */
-  setOwned: (owned: boolean) => void;
+  setOwned: (owned: boolean) => StoreOutcome;
 }
 
 const PAYMENT_SHEET_DURATION_MS = 60_000;
@@ -28,7 +28,7 @@ export function createFakePurchaseService(scenario: string | null = null): FakeP
     return owned ? 'owned' : 'notOwned';
   }
 
-  async function answerRequest<Value>(
+  async function handleRequest<Value>(
     getValue: () => Value | Promise<Value>,
   ): Promise<StoreResult<Value>> {
     if (scenario === 'slow') {
@@ -48,10 +48,10 @@ export function createFakePurchaseService(scenario: string | null = null): FakeP
 
   return {
     fetchProduct: () =>
-      answerRequest(() => ({ productId: PREMIUM_PRODUCT_ID, displayPrice: '€3.99' })),
-    purchase: () => answerRequest(completePayment),
-    restore: () => answerRequest(() => setOwned(isOwned)),
-    refreshOwnership: () => answerRequest(() => setOwned(isOwned)),
+      handleRequest(() => ({ productId: PREMIUM_PRODUCT_ID, displayPrice: '€3.99' })),
+    purchase: () => handleRequest(completePayment),
+    restore: () => handleRequest(() => setOwned(isOwned)),
+    refreshOwnership: () => handleRequest(() => setOwned(isOwned)),
     subscribe: (listener) => {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -116,7 +116,7 @@ async function playRounds(app: AppDriver, rounds: EveningRound[]) {
   }
 }
 
-async function changeTable(app: AppDriver, stageChanges: () => Promise<void>) {
+async function applySeatChanges(app: AppDriver, stageChanges: () => Promise<void>) {
   await app.tapButton('Manage players');
   await stageChanges();
   await app.tapButton('Apply');
@@ -152,9 +152,9 @@ test('an evening from a fresh install ends on the independently calculated ranki
 
   await startGame(app, ['Anne', 'Bruno', 'Chloé', 'David', 'Emma']);
   await playRounds(app, ROUNDS_WITH_FIVE_PLAYERS);
-  await changeTable(app, () => addSixthPlayer(app));
+  await applySeatChanges(app, () => addSixthPlayer(app));
   await playRounds(app, ROUNDS_WITH_SIX_PLAYERS);
-  await changeTable(app, () => app.tapButton('Pause Emma'));
+  await applySeatChanges(app, () => app.tapButton('Pause Emma'));
   await playRounds(app, ROUNDS_WITHOUT_EMMA);
   await correctRounds(app);
   await expect(page.locator('body')).not.toHaveAttribute('data-unpersisted');

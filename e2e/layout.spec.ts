@@ -74,6 +74,20 @@ test('dragging a seat changes the dealing order', async ({ app, page }) => {
     .toEqual(['Pause Hugo', 'Pause Camille', 'Pause Inès']);
 });
 
+test('dragging the title of a sheet down closes it', async ({ app, page }) => {
+  await app.openUrl(getGalleryUrl('players-5'));
+  await app.tapButton('Finish');
+  const title = app.getControl('heading', 'Finish the game?');
+  await title.hover();
+  const { x, y } = await title.boundingBox();
+
+  await page.mouse.down();
+  await page.mouse.move(x + 100, y + 150, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(title).toBeHidden();
+});
+
 test.describe('at 360×640', () => {
   test.use({ viewport: SMALL_VIEWPORT });
 

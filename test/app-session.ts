@@ -1,3 +1,5 @@
+import type { Fixture } from '@dev/fixtures/seed-database';
+
 import { selectAllGameIds } from '@/database/game-lookup-queries';
 import { unwrapResult } from '@/domain/result';
 import { databaseAtom } from '@/state/dependencies';
@@ -9,13 +11,17 @@ import { playersAtom } from '@/state/players';
 import { settingsAtom } from '@/state/settings';
 import { startApp } from '@/state/startup';
 
-import type { TestDatabase } from './test-database';
+import { createTestDatabase, type TestDatabase } from './test-database';
 import { createTestServices } from './test-services';
 
 /** Runs the app's startup on `database`, without rendering a screen. */
 export async function launchApp(database: TestDatabase) {
   const services = createTestServices(database);
   return { database, services, store: unwrapResult(await startApp(services)) };
+}
+
+export async function launchSeededApp(fixture: Partial<Fixture> = {}) {
+  return launchApp(await createTestDatabase(fixture));
 }
 
 export type AppSession = Awaited<ReturnType<typeof launchApp>>;

@@ -1,7 +1,6 @@
-import { getNextLineup } from '@/domain/game';
+import { createDraftContext } from '@/domain/game-draft';
 import { createCardPointsInput } from '@/domain/points-input';
 import { createEmptyDraft, type DraftContext, type RoundDraft } from '@/domain/round-draft';
-import { DEFAULT_RULE_SET } from '@/domain/rule-set';
 
 import { buildGame } from './builders';
 
@@ -19,9 +18,5 @@ export function buildDraft(overrides: Partial<RoundDraft> = {}): RoundDraft {
 
 /** The context of the first round of `buildGame`, which Camille deals. */
 export function buildDraftContext(playerCount = 4): DraftContext {
-  return {
-    defaultLineup: getNextLineup(buildGame({ playerCount })),
-    rules: DEFAULT_RULE_SET,
-    recordedContract: null,
-  };
+  return createDraftContext(buildGame({ playerCount }));
 }

@@ -30,7 +30,7 @@ export function omitRoundIds(game: Game) {
   return { ...game, rounds: game.rounds.map((round) => omit(round, ['id'])) };
 }
 
-/** Of a round's time, a code or game file carries only the date and the playing day. */
+/** Of a round's time, a code or game file encodes only the date and the playing day. */
 export function omitRoundIdsAndTimes(game: Game) {
   const rounds = game.rounds.map(({ createdAt, ...round }) => ({
     ...round,

@@ -1,4 +1,36 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+const SELECTABLE_ROLES = ['radio', 'checkbox', 'tab'];
+
+function getIosButton(name: string | RegExp, isSelectable: boolean) {
+  const buttons = screen
+    .getAllByRole('button', { name })
+    .filter(({ props }) => isSelectable === (props.accessibilityState?.selected !== undefined));
+  if (buttons.length !== 1) {
+    throw new Error(
+      `Expected 1 button named ${name} (isSelectable=${isSelectable}), got ${buttons.length}`,
+    );
+  }
+  return buttons[0];
+}
+
+/** On iOS, `Touchable` presents each of `SELECTABLE_ROLES` as a button with a selected state. */
+export function getControl(role: string, name: string | RegExp) {
+  const isSelectable = SELECTABLE_ROLES.includes(role);
+  return Platform.OS === 'ios' && (isSelectable || role === 'button')
+    ? getIosButton(name, isSelectable)
+    : screen.getByRole(role, { name });
+}
+
+/** On iOS, a checked option is a selected button. */
+export function getCheckedOptionLabels() {
+  const options =
+    Platform.OS === 'ios'
+      ? screen.queryAllByRole('button', { selected: true })
+      : screen.queryAllByRole('radio', { checked: true });
+  return options.map(({ props }) => props.accessibilityLabel);
+}
 
 export function getLabels(pattern: RegExp): string[] {
   return screen

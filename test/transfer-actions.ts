@@ -1,14 +1,7 @@
-import type { Fixture } from '@dev/fixtures/seed-database';
-
 import { pickImportFileAtom } from '@/state/import-sources';
 
-import { type AppSession, launchApp, readAppState } from './app-session';
-import { createTestDatabase } from './test-database';
+import { type AppSession, readAppState } from './app-session';
 import { setPickedFile } from './test-services';
-
-export async function launchSeededApp(fixture: Partial<Fixture> = {}) {
-  return launchApp(await createTestDatabase(fixture));
-}
 
 /** Decodes `content` as if the user had picked it in the file picker. */
 export function pickFile({ store, services }: AppSession, content: string | Uint8Array) {

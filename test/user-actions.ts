@@ -2,9 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { escapeRegExp } from 'es-toolkit/string';
 
 import { advanceTime } from './render-app';
+import { getControl } from './screen-queries';
 
 export async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
+  fireEvent.press(getControl(role, name));
   await advanceTime(0);
 }
 
@@ -14,7 +15,7 @@ export function pressButton(name: string | RegExp) {
 }
 
 /** Matches the label of an option, whatever its caption. */
-export function getOptionPattern(groupLabel: string, optionLabel: string | number) {
+function getOptionPattern(groupLabel: string, optionLabel: string | number) {
   return new RegExp(`^${escapeRegExp(`${groupLabel}, ${optionLabel}`)}(,|$)`);
 }
 

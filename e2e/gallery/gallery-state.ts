@@ -7,6 +7,8 @@ export interface GalleryState {
   url: string;
   /** React logs the error that an error boundary catches. */
   expectedConsoleError?: RegExp;
+  /** A long name is truncated, a URL wraps anywhere, and a list stops scrolling during a drag. */
+  allowedTextDefect?: 'ellipsis' | 'wordBreak' | 'overflow';
   arrangeState?: (app: AppDriver) => Promise<unknown>;
 }
 
@@ -18,8 +20,8 @@ export function getGalleryUrl(gamePath: string, query = '') {
   return `/game/${gamePath}?fixture=gallery${query}`;
 }
 
-/** Taps buttons in order. A name that is a translation key is translated. */
-export function tapButtons(...names: string[]) {
+/** The step taps buttons in order. A name that is a translation key is translated. */
+export function createTapStep(...names: string[]) {
   return async ({ t, tapButton }: AppDriver) => {
     for (const name of names) {
       await tapButton(t(name, { defaultValue: name }));

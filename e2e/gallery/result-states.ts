@@ -1,29 +1,29 @@
 import { BYTES_PER_MEGABYTE } from '@/domain/limits';
 
 import type { AppDriver } from '../app-driver';
-import { type GalleryStates, getGalleryUrl, scrollToText, tapButtons } from './gallery-state';
+import { createTapStep, type GalleryStates, getGalleryUrl, scrollToText } from './gallery-state';
 
-const SAMPLE_IMPORT = '/import?fixture=sample';
-const PREMIUM_STATS = '/stats?fixture=sample&store=owned';
+const SAMPLE_IMPORT_URL = '/import?fixture=sample';
+const PREMIUM_STATS_URL = '/stats?fixture=sample&store=owned';
 const PLAIN_SHEET = 'Camille;Hugo;Inès;Zoé\n150;-50;-50;-50\n31;-93;31;31\n181;-143;-19;-19';
 
-function importFile(content: string | Buffer, ...buttonNames: string[]) {
+function createImportStep(content: string | Buffer, ...buttonNames: string[]) {
   return async (app: AppDriver) => {
     await app.pickFile(app.t('transfer.import.file'), content);
-    await tapButtons(...buttonNames)(app);
+    await createTapStep(...buttonNames)(app);
   };
 }
 
 /** Exports the sample game as CSV, then imports the result of `editCsv`. */
-function reimportCsv(editCsv: (csv: string) => string) {
+function createReimportStep(editCsv: (csv: string) => string) {
   return async (app: AppDriver) => {
     const csv = await app.downloadFile(app.t('summary.exportCsv'));
-    await tapButtons('common.back', 'home.importByQr')(app);
-    await importFile(editCsv(csv.toString()))(app);
+    await createTapStep('common.back', 'home.importByQr')(app);
+    await createImportStep(editCsv(csv.toString()))(app);
   };
 }
 
-function showPlayerStats(scrollTargetKey?: string) {
+function createPlayerStatsStep(scrollTargetKey?: string) {
   return async (app: AppDriver) => {
     await app.getControl('radio', 'Camille').tap();
     await scrollToText(app, app.t(scrollTargetKey ?? 'common.tabs.stats'));
@@ -51,7 +51,7 @@ export const summaryStates: GalleryStates = {
   },
   'photos-denied': {
     url: getGalleryUrl('long-names/image', '&photos=denied'),
-    arrangeState: tapButtons('summary.saveImage'),
+    arrangeState: createTapStep('summary.saveImage'),
   },
   qr: { url: getGalleryUrl('players-5/code') },
   'qr-dense': { url: getGalleryUrl('dense-code/code') },
@@ -59,7 +59,7 @@ export const summaryStates: GalleryStates = {
 };
 
 export const importStates: GalleryStates = {
-  'permission-prompt': { url: SAMPLE_IMPORT },
+  'permission-prompt': { url: SAMPLE_IMPORT_URL },
   'permission-denied': { url: '/import?camera=denied' },
   scanning: {
     url: '/',
@@ -71,14 +71,14 @@ export const importStates: GalleryStates = {
   },
   'invalid-code': {
     url: '/import?camera=invalidCode',
-    arrangeState: tapButtons('transfer.import.picture'),
+    arrangeState: createTapStep('transfer.import.picture'),
   },
-  preview: { url: SAMPLE_IMPORT, arrangeState: importFile(PLAIN_SHEET) },
-  'player-matching': { url: SAMPLE_IMPORT, arrangeState: importFile(PLAIN_SHEET, 'Zoé') },
+  preview: { url: SAMPLE_IMPORT_URL, arrangeState: createImportStep(PLAIN_SHEET) },
+  'player-matching': { url: SAMPLE_IMPORT_URL, arrangeState: createImportStep(PLAIN_SHEET, 'Zoé') },
   'imported-round': {
-    url: SAMPLE_IMPORT,
+    url: SAMPLE_IMPORT_URL,
     arrangeState: (app) =>
-      importFile(
+      createImportStep(
         PLAIN_SHEET,
         'transfer.preview.actions.insert',
         app.t('common.roundNumber', { roundNumber: 1 }),
@@ -86,27 +86,36 @@ export const importStates: GalleryStates = {
   },
   'already-imported': {
     url: '/game/current/summary?fixture=sample&store=owned',
-    arrangeState: reimportCsv((csv) => csv),
+    arrangeState: createReimportStep((csv) => csv),
   },
   'other-version': {
     url: '/game/current/summary?fixture=sample&store=owned',
-    arrangeState: reimportCsv((csv) => csv.slice(0, csv.indexOf('\n9,'))),
+    arrangeState: createReimportStep((csv) => csv.slice(0, csv.indexOf('\n9,'))),
   },
   'unbalanced-row': {
-    url: SAMPLE_IMPORT,
-    arrangeState: importFile('A,B,C\n100,-50,-50\n60,-30,-20'),
+    url: SAMPLE_IMPORT_URL,
+    arrangeState: createImportStep('A,B,C\n100,-50,-50\n60,-30,-20'),
   },
-  'invalid-score': { url: SAMPLE_IMPORT, arrangeState: importFile('A,B,C\n100,-50,-5O') },
-  'no-table': { url: SAMPLE_IMPORT, arrangeState: importFile('Shopping list') },
-  'empty-file': { url: SAMPLE_IMPORT, arrangeState: importFile('\n') },
-  'not-utf-8': { url: SAMPLE_IMPORT, arrangeState: importFile(Buffer.from(PLAIN_SHEET, 'latin1')) },
+  'invalid-score': { url: SAMPLE_IMPORT_URL, arrangeState: createImportStep('A,B,C\n100,-50,-5O') },
+  'no-table': { url: SAMPLE_IMPORT_URL, arrangeState: createImportStep('Shopping list') },
+  'empty-file': { url: SAMPLE_IMPORT_URL, arrangeState: createImportStep('\n') },
+  'not-utf-8': {
+    url: SAMPLE_IMPORT_URL,
+    arrangeState: createImportStep(Buffer.from(PLAIN_SHEET, 'latin1')),
+  },
   'file-too-large': {
-    url: SAMPLE_IMPORT,
-    arrangeState: importFile('0'.repeat(3 * BYTES_PER_MEGABYTE)),
+    url: SAMPLE_IMPORT_URL,
+    arrangeState: createImportStep('0'.repeat(3 * BYTES_PER_MEGABYTE)),
   },
-  'damaged-file': { url: SAMPLE_IMPORT, arrangeState: importFile('{"format":"tarot-game"') },
-  'unknown-file': { url: SAMPLE_IMPORT, arrangeState: importFile('{}') },
-  'newer-file': { url: SAMPLE_IMPORT, arrangeState: importFile('{"format":"tarot-game","v":2}') },
+  'damaged-file': {
+    url: SAMPLE_IMPORT_URL,
+    arrangeState: createImportStep('{"format":"tarot-game"'),
+  },
+  'unknown-file': { url: SAMPLE_IMPORT_URL, arrangeState: createImportStep('{}') },
+  'newer-file': {
+    url: SAMPLE_IMPORT_URL,
+    arrangeState: createImportStep('{"format":"tarot-game","v":2}'),
+  },
 };
 
 export const statsStates: GalleryStates = {
@@ -136,18 +145,24 @@ export const statsStates: GalleryStates = {
     },
   },
   'free-all': { url: '/stats?fixture=sample' },
-  'free-player': { url: '/stats?fixture=sample', arrangeState: showPlayerStats() },
-  records: { url: PREMIUM_STATS, arrangeState: (app) => scrollToText(app, app.t('stats.records')) },
-  player: { url: PREMIUM_STATS, arrangeState: showPlayerStats() },
-  'player-roles': { url: PREMIUM_STATS, arrangeState: showPlayerStats('stats.asTaker') },
-  'player-partners': { url: PREMIUM_STATS, arrangeState: showPlayerStats('stats.partners') },
-  periods: { url: PREMIUM_STATS, arrangeState: tapButtons('stats.period') },
+  'free-player': { url: '/stats?fixture=sample', arrangeState: createPlayerStatsStep() },
+  records: {
+    url: PREMIUM_STATS_URL,
+    arrangeState: (app) => scrollToText(app, app.t('stats.bestGame')),
+  },
+  player: { url: PREMIUM_STATS_URL, arrangeState: createPlayerStatsStep() },
+  'player-roles': { url: PREMIUM_STATS_URL, arrangeState: createPlayerStatsStep('stats.asTaker') },
+  'player-partners': {
+    url: PREMIUM_STATS_URL,
+    arrangeState: createPlayerStatsStep('stats.partners'),
+  },
+  periods: { url: PREMIUM_STATS_URL, arrangeState: createTapStep('stats.period') },
   'custom-range': {
-    url: PREMIUM_STATS,
+    url: PREMIUM_STATS_URL,
     arrangeState: async ({ t, tapButton, getControl }) => {
       await tapButton(t('stats.period'));
       await getControl('radio', t('stats.periods.custom')).tap();
     },
   },
-  'table-filter': { url: PREMIUM_STATS, arrangeState: tapButtons('stats.tableFilter') },
+  'table-filter': { url: PREMIUM_STATS_URL, arrangeState: createTapStep('stats.tableFilter') },
 };

@@ -1,9 +1,9 @@
 import type { AppDriver } from '../app-driver';
-import { type GalleryStates, scrollToText, tapButtons } from './gallery-state';
+import { createTapStep, type GalleryStates, scrollToText } from './gallery-state';
 
-const SAMPLE_HOME = '/?fixture=sample';
-const SAMPLE_PLAYERS = '/players?fixture=sample';
-const SAMPLE_NEW_GAME = '/new-game?fixture=sample';
+const SAMPLE_HOME_URL = '/?fixture=sample';
+const SAMPLE_PLAYERS_URL = '/players?fixture=sample';
+const SAMPLE_NEW_GAME_URL = '/new-game?fixture=sample';
 
 async function openGameDeletion(app: AppDriver) {
   await app
@@ -13,7 +13,7 @@ async function openGameDeletion(app: AppDriver) {
   await app.tapButton(app.t('home.deleteGame'));
 }
 
-function submitPlayerName(name: string) {
+function createSubmitNameStep(name: string) {
   return async ({ t, tapButton, fillField }: AppDriver) => {
     await tapButton(t('players.newPlayer'));
     await fillField(t('players.name'), name);
@@ -21,18 +21,21 @@ function submitPlayerName(name: string) {
   };
 }
 
-function openPlayerMenu(name: string, ...buttonNames: string[]) {
+function createPlayerMenuStep(name: string, ...buttonNames: string[]) {
   return (app: AppDriver) =>
-    tapButtons(app.t('players.playerActions', { name }), ...buttonNames)(app);
+    createTapStep(app.t('players.playerActions', { name }), ...buttonNames)(app);
 }
 
-function seatPlayers(playerCount: number, ...buttonNames: string[]) {
+function createSeatingStep(playerCount: number, ...buttonNames: string[]) {
   const names = ['Camille', 'Hugo', 'Inès', 'Léo', 'Margot', 'Noé', 'Rose', 'Yann'].slice(
     0,
     playerCount,
   );
   return (app: AppDriver) =>
-    tapButtons(...names.map((name) => app.t('players.addPlayer', { name })), ...buttonNames)(app);
+    createTapStep(
+      ...names.map((name) => app.t('players.addPlayer', { name })),
+      ...buttonNames,
+    )(app);
 }
 
 export const appStates: GalleryStates = {
@@ -49,11 +52,11 @@ export const appStates: GalleryStates = {
 
 export const homeStates: GalleryStates = {
   empty: { url: '/' },
-  usual: { url: SAMPLE_HOME },
+  usual: { url: SAMPLE_HOME_URL },
   'several-in-progress': { url: '/?fixture=gallery' },
   'finished-only': {
     url: '/game/current?fixture=sample',
-    arrangeState: tapButtons(
+    arrangeState: createTapStep(
       'scoreboard.finish',
       'scoreboard.finishGame',
       'common.back',
@@ -72,9 +75,9 @@ export const homeStates: GalleryStates = {
     url: '/?fixture=gallery',
     arrangeState: ({ t, fillField }) => fillField(t('home.search'), 'Zoé'),
   },
-  'delete-confirmation': { url: SAMPLE_HOME, arrangeState: openGameDeletion },
+  'delete-confirmation': { url: SAMPLE_HOME_URL, arrangeState: openGameDeletion },
   undo: {
-    url: SAMPLE_HOME,
+    url: SAMPLE_HOME_URL,
     arrangeState: async (app) => {
       await openGameDeletion(app);
       await app.tapButton(app.t('common.delete'));
@@ -84,54 +87,61 @@ export const homeStates: GalleryStates = {
 
 export const playersStates: GalleryStates = {
   empty: { url: '/players' },
-  list: { url: SAMPLE_PLAYERS },
+  list: { url: SAMPLE_PLAYERS_URL },
   archived: {
     url: '/players?fixture=gallery',
     arrangeState: (app) => scrollToText(app, app.t('players.archived')),
   },
-  menu: { url: SAMPLE_PLAYERS, arrangeState: openPlayerMenu('Hugo') },
-  editor: { url: SAMPLE_PLAYERS, arrangeState: openPlayerMenu('Hugo', 'players.editPlayer') },
-  'empty-name': { url: SAMPLE_PLAYERS, arrangeState: submitPlayerName('') },
-  'long-name': {
-    url: SAMPLE_PLAYERS,
-    arrangeState: submitPlayerName('Marie-Charlotte de la Tour'),
+  menu: { url: SAMPLE_PLAYERS_URL, arrangeState: createPlayerMenuStep('Hugo') },
+  editor: {
+    url: SAMPLE_PLAYERS_URL,
+    arrangeState: createPlayerMenuStep('Hugo', 'players.editPlayer'),
   },
-  'duplicate-name': { url: SAMPLE_PLAYERS, arrangeState: submitPlayerName('LÉO') },
+  'empty-name': { url: SAMPLE_PLAYERS_URL, arrangeState: createSubmitNameStep('') },
+  'long-name': {
+    url: SAMPLE_PLAYERS_URL,
+    arrangeState: createSubmitNameStep('Marie-Charlotte de la Tour'),
+  },
+  'duplicate-name': { url: SAMPLE_PLAYERS_URL, arrangeState: createSubmitNameStep('LÉO') },
   'archived-name': {
     url: '/players?fixture=gallery',
-    arrangeState: submitPlayerName('Anne-Sophie Beaumont'),
+    arrangeState: createSubmitNameStep('Anne-Sophie Beaumont'),
   },
   'archive-confirmation': {
-    url: SAMPLE_PLAYERS,
-    arrangeState: openPlayerMenu('Hugo', 'players.archive'),
+    url: SAMPLE_PLAYERS_URL,
+    arrangeState: createPlayerMenuStep('Hugo', 'players.archive'),
   },
   'delete-confirmation': {
-    url: SAMPLE_PLAYERS,
-    arrangeState: openPlayerMenu('Yann', 'common.delete'),
+    url: SAMPLE_PLAYERS_URL,
+    arrangeState: createPlayerMenuStep('Yann', 'common.delete'),
   },
   'merge-confirmation': {
-    url: SAMPLE_PLAYERS,
-    arrangeState: openPlayerMenu('Yann', 'players.mergeAction', 'Hugo'),
+    url: SAMPLE_PLAYERS_URL,
+    arrangeState: createPlayerMenuStep('Yann', 'players.mergeAction', 'Hugo'),
   },
 };
 
 export const newGameStates: GalleryStates = {
   'no-profiles': { url: '/new-game' },
-  'last-table': { url: SAMPLE_NEW_GAME },
-  'too-few': { url: SAMPLE_NEW_GAME, arrangeState: seatPlayers(2) },
-  'random-dealer': { url: SAMPLE_NEW_GAME, arrangeState: seatPlayers(5, 'seating.randomDealer') },
-  'eight-seated': { url: SAMPLE_NEW_GAME, arrangeState: seatPlayers(8) },
+  'last-table': { url: SAMPLE_NEW_GAME_URL },
+  'too-few': { url: SAMPLE_NEW_GAME_URL, arrangeState: createSeatingStep(2) },
+  'random-dealer': {
+    url: SAMPLE_NEW_GAME_URL,
+    arrangeState: createSeatingStep(5, 'seating.randomDealer'),
+  },
+  'eight-seated': { url: SAMPLE_NEW_GAME_URL, arrangeState: createSeatingStep(8) },
   'inline-creation': {
-    url: SAMPLE_NEW_GAME,
+    url: SAMPLE_NEW_GAME_URL,
     arrangeState: async (app) => {
-      await seatPlayers(2, 'players.newPlayer')(app);
+      await createSeatingStep(2, 'players.newPlayer')(app);
       await app.fillField(app.t('players.name'), 'Zoé');
     },
   },
   dragging: {
-    url: SAMPLE_NEW_GAME,
+    allowedTextDefect: 'overflow',
+    url: SAMPLE_NEW_GAME_URL,
     arrangeState: async (app) => {
-      await seatPlayers(4)(app);
+      await createSeatingStep(4)(app);
       const { x, y, width, height } = await app.getControl('button', 'Hugo').boundingBox();
       await app.page.mouse.move(x + width + 24, y + height / 2);
       await app.page.mouse.down();
@@ -139,17 +149,17 @@ export const newGameStates: GalleryStates = {
       await app.page.mouse.move(x + width + 24, y + height * 1.2, { steps: 10 });
     },
   },
-  'seat-menu': { url: SAMPLE_NEW_GAME, arrangeState: seatPlayers(4, 'Hugo') },
+  'seat-menu': { url: SAMPLE_NEW_GAME_URL, arrangeState: createSeatingStep(4, 'Hugo') },
   'changed-rules': {
-    url: SAMPLE_NEW_GAME,
+    url: SAMPLE_NEW_GAME_URL,
     arrangeState: async (app) => {
-      await seatPlayers(3, 'rules.title')(app);
+      await createSeatingStep(3, 'rules.title')(app);
       await app.getControl('switch', app.t('tarot.misere')).tap();
       await app.tapButton(app.t('common.save'));
     },
   },
   'title-and-end': {
-    url: SAMPLE_NEW_GAME,
+    url: SAMPLE_NEW_GAME_URL,
     arrangeState: async ({ t, tapButton, selectOption }) => {
       await tapButton(t('seating.details.title'));
       await selectOption(t('seating.details.endCondition'), t('seating.details.kinds.roundCount'));

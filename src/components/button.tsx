@@ -1,13 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADII, SPACING, type ThemeColor, useAppTheme } from '@/theme/theme';
 
 import { Icon } from './icon';
-import { Text } from './primitives';
+import { Box, Text } from './primitives';
 import { Spinner } from './spinner';
 import { Touchable } from './touchable';
+import { useHasLargeText } from './use-has-large-text';
 import { useSinglePress } from './use-single-press';
 
 const VARIANT_COLORS = {
@@ -46,6 +48,9 @@ export function Button({
   const { colors } = useAppTheme();
   const { background, foreground } = VARIANT_COLORS[variant];
   const handlePress = useSinglePress(onPress);
+  const hasLargeText = useHasLargeText();
+  // Every icon but the lock is decorative.
+  const showsIcon = !isBusy && (!hasLargeText || icon === Lock);
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -54,21 +59,31 @@ export function Button({
       onPress={isBusy ? undefined : handlePress}
       style={[
         styles.button,
+        hasLargeText && styles.narrowPadding,
         isCompact && styles.compact,
         { backgroundColor: colors[background], flexGrow },
       ]}
     >
       {isBusy && <Spinner color={foreground} />}
-      {icon && !isBusy && <Icon icon={icon} color={foreground} size={isCompact ? 16 : 20} />}
+      {icon && showsIcon && <Icon icon={icon} color={foreground} size={isCompact ? 16 : 20} />}
       <Text
         variant={isCompact ? 'label' : 'bodyStrong'}
         color={foreground}
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={1.4}
         style={styles.label}
       >
         {label}
       </Text>
     </Touchable>
+  );
+}
+
+/** Buttons side by side, or on several lines when their labels do not fit. */
+export function ButtonGroup({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Box flexDirection="row" flexWrap="wrap" gap="s">
+      {children}
+    </Box>
   );
 }
 
@@ -84,6 +99,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.button,
   },
+  narrowPadding: { paddingHorizontal: SPACING.m },
   compact: {
     minHeight: MIN_TOUCH_SIZE,
     gap: SPACING.optionGap,

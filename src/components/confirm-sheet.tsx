@@ -12,6 +12,7 @@ interface ConfirmSheetProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  isConfirmDisabled?: boolean;
   onConfirm: () => void;
   onClose: () => void;
   children?: ReactNode;
@@ -23,6 +24,7 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel,
   isDestructive,
+  isConfirmDisabled,
   onConfirm,
   onClose,
   children,
@@ -38,6 +40,7 @@ export function ConfirmSheet({
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
+            isDisabled={isConfirmDisabled}
             onPress={onConfirm}
           />
           <Button label={cancelLabel ?? t('common.cancel')} variant="text" onPress={onClose} />

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Icon } from './icon';
 import { Box, Text } from './primitives';
 import { Touchable } from './touchable';
+import { useHasLargeText } from './use-has-large-text';
 import { useSinglePress } from './use-single-press';
 
 export interface ListRowProps {
@@ -28,6 +29,7 @@ export function ListRow({
   hasStrongTitle,
   isDestructive,
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Box
       minHeight={52}
@@ -37,7 +39,7 @@ export function ListRow({
       paddingHorizontal="l"
       paddingVertical="s"
     >
-      {icon && (
+      {icon && !hasLargeText && (
         <Box
           width={36}
           height={36}

@@ -1,13 +1,16 @@
 import { chunk } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 
+import { shortenCompoundName } from '@/domain/player-initials';
 import { SPACING } from '@/theme/theme';
 
+import { getBalancedColumnCount } from './column-count';
 import { estimateTextWidth, fitFontSize } from './font-fitting';
 import { OptionButton, type OptionContent } from './option-button';
-import { Box } from './primitives';
+import { Box, FITTED_TEXT_PROPS } from './primitives';
 import { Section } from './section';
 import { useContentWidth } from './use-content-width';
+import { useHasLargeText } from './use-has-large-text';
 
 interface Option<Value> extends OptionContent {
   value: Value;
@@ -16,6 +19,24 @@ interface Option<Value> extends OptionContent {
 }
 
 const FONT_SIZE_RANGE = { min: 11, max: 14 };
+const LARGE_FONT_SIZE = FONT_SIZE_RANGE.max * FITTED_TEXT_PROPS.maxFontSizeMultiplier;
+const LARGE_TEXT_MAX_COLUMN_COUNT = 3;
+
+function calculateGrid(
+  optionCount: number,
+  maxColumnCount: number,
+  gridWidth: number,
+): { columnCount: number; cellWidth: number } {
+  const columnCount = getBalancedColumnCount(optionCount, maxColumnCount);
+  return {
+    columnCount,
+    cellWidth: (gridWidth + SPACING.optionGap) / columnCount - SPACING.optionGap,
+  };
+}
+
+function exceedsWidth(options: OptionContent[], fontSize: number, width: number): boolean {
+  return options.some(({ label }) => estimateTextWidth(label, fontSize) > width);
+}
 
 interface OptionGridProps<Value> {
   /** Prefixes each option's accessibility label. */
@@ -36,13 +57,14 @@ export function OptionGrid<Value extends string | number>({
   onPress,
   maxColumnCount = 5,
 }: OptionGridProps<Value>): ReactElement {
-  const columnCount = Math.ceil(options.length / Math.ceil(options.length / maxColumnCount));
-  const cellWidth =
-    (useContentWidth() - 2 * SPACING.l + SPACING.optionGap) / columnCount - SPACING.optionGap;
+  const gridWidth = useContentWidth() - 2 * SPACING.l;
+  const regularGrid = calculateGrid(options.length, maxColumnCount, gridWidth);
+  const { columnCount, cellWidth } =
+    useHasLargeText() && exceedsWidth(options, LARGE_FONT_SIZE, regularGrid.cellWidth)
+      ? calculateGrid(options.length, LARGE_TEXT_MAX_COLUMN_COUNT, gridWidth)
+      : regularGrid;
   const textWidth = cellWidth - SPACING.optionGap;
-  const needsShortLabels = options.some(
-    (option) => estimateTextWidth(option.label, FONT_SIZE_RANGE.min) > cellWidth,
-  );
+  const needsShortLabels = exceedsWidth(options, FONT_SIZE_RANGE.min, cellWidth);
   const getVisibleLabel = (option: Option<Value>): string =>
     (needsShortLabels && option.shortLabel) || option.label;
   const fontSize = fitFontSize(options.map(getVisibleLabel), textWidth, FONT_SIZE_RANGE);
@@ -94,5 +116,10 @@ export function createPlayerOption(player: {
   name: string;
   color: string;
 }): Option<string> {
-  return { value: player.id, label: player.name, playerColor: player.color };
+  return {
+    value: player.id,
+    label: player.name,
+    shortLabel: shortenCompoundName(player.name),
+    playerColor: player.color,
+  };
 }

@@ -28,3 +28,8 @@ const MAX_FITTED_NAME_LENGTH = 10;
 export function getFittedNameProps(name: string): TextProps {
   return { ...FITTED_TEXT_PROPS, adjustsFontSizeToFit: name.length <= MAX_FITTED_NAME_LENGTH };
 }
+
+/** A name may take two lines only if it has a space or a hyphen to break at. */
+export function getWrappedNameProps(name: string): TextProps {
+  return { ...FITTED_TEXT_PROPS, numberOfLines: /[ -]/.test(name) ? 2 : 1 };
+}

@@ -5,9 +5,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '@/theme/theme';
 
 import { Banner } from './banner';
-import { Button } from './button';
+import { Button, ButtonGroup } from './button';
 import { Footer } from './footer';
-import { Box } from './primitives';
 import { SheetPortal } from './sheet-host';
 import { SheetPanel } from './sheet-panel';
 import { useBackHandler } from './use-back-handler';
@@ -48,7 +47,7 @@ export function Sheet({
           {isConfirmingClose ? (
             <>
               <Banner message={t('common.discard.title')} />
-              <Box flexDirection="row" gap="s">
+              <ButtonGroup>
                 <Button
                   label={t('common.discard.cancel')}
                   variant="secondary"
@@ -61,7 +60,7 @@ export function Sheet({
                   flexGrow={1}
                   onPress={onClose}
                 />
-              </Box>
+              </ButtonGroup>
             </>
           ) : (
             footer

@@ -15,7 +15,8 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 }
 
 function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors, colorScheme } = useAppTheme();
+  const offThumbColor = colorScheme === 'dark' ? colors.textMuted : colors.cardStock;
   const isMotionReduced = useReducedMotion();
   return (
     <Box
@@ -29,7 +30,7 @@ function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
         style={[
           styles.thumb,
           {
-            backgroundColor: isOn ? colors.onAccent : colors.cardStock,
+            backgroundColor: isOn ? colors.onAccent : offThumbColor,
             transform: [{ translateX: isOn ? 21 : 3 }],
             transitionProperty: 'transform',
             transitionDuration: isMotionReduced ? 0 : 140,

@@ -1,4 +1,4 @@
-import { and, desc, eq, exists, or, sql } from 'drizzle-orm';
+import { and, desc, eq, exists, ne, or, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 
 import type { Game } from '@/domain/game';
@@ -11,7 +11,9 @@ import { defineQuery, isInJsonArray } from './prepared-query';
 import { gamePlayers, games, roundDeltas, rounds } from './schema';
 
 export interface GameListItem extends Pick<Game, 'id' | 'title' | 'status' | 'createdAt'> {
+  /** Excludes penalties. */
   roundCount: number;
+  penaltyCount: number;
   seats: (Seat & PlayerTotal)[];
 }
 
@@ -24,6 +26,7 @@ interface GameListFilter {
 }
 
 const getPageQuery = defineQuery((database) => {
+  const isRoundOfGame = eq(rounds.gameId, games.id);
   const matchingSeats = database
     .select({ playerId: gamePlayers.playerId })
     .from(gamePlayers)
@@ -34,7 +37,8 @@ const getPageQuery = defineQuery((database) => {
       title: games.title,
       status: games.status,
       createdAt: games.createdAt,
-      roundCount: database.$count(rounds, eq(rounds.gameId, games.id)),
+      roundCount: database.$count(rounds, and(isRoundOfGame, ne(rounds.kind, 'penalty'))),
+      penaltyCount: database.$count(rounds, and(isRoundOfGame, eq(rounds.kind, 'penalty'))),
     })
     .from(games)
     .where(

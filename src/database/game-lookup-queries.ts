@@ -1,4 +1,4 @@
-import { and, eq, ne, or, sql } from 'drizzle-orm';
+import { eq, ne, or, sql } from 'drizzle-orm';
 import { compact, uniq } from 'es-toolkit/array';
 
 import type { Game, GameId } from '@/domain/game';
@@ -38,9 +38,9 @@ const getSimilarIdsQuery = defineQuery((database) => {
 
 const getCsvIdsQuery = defineQuery((database) =>
   database
-    .select({ id: rounds.gameId })
+    .selectDistinct({ id: rounds.gameId })
     .from(rounds)
-    .where(and(eq(rounds.roundIndex, 0), eq(rounds.kind, 'imported')))
+    .where(eq(rounds.kind, 'imported'))
     .prepare(),
 );
 
@@ -71,7 +71,7 @@ export function selectGamesWithSimilarRound(database: Database, game: Game): Gam
   );
 }
 
-/** The games that were created by a CSV import. */
+/** The games that have a round imported from a CSV. */
 export function selectCsvGames(database: Database): Game[] {
   return selectGames(database, getCsvIdsQuery(database).all());
 }

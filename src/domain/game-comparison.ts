@@ -6,8 +6,11 @@ import type { Round } from './round';
 
 export interface GameMatch {
   localGame: Game;
-  /** `extension`: the incoming game has every local round, followed by more. */
-  relation: 'identical' | 'extension' | 'different';
+  /**
+   * `extension`: the incoming game has every local round, followed by more.
+   * `csvOriginal`: the local game was imported from a CSV of the incoming one.
+   */
+  relation: 'identical' | 'extension' | 'csvOriginal' | 'different';
   /** The number of leading rounds that are equal. */
   commonRoundCount: number;
 }
@@ -90,11 +93,19 @@ export function matchGameByDeltas(localGames: Game[], incomingGame: Game): GameM
   return findClosestMatch(similarGames, incomingGame, haveEqualDeltas);
 }
 
+function countImportedRounds({ rounds }: Game): number {
+  return rounds.filter(({ kind }) => kind === 'imported').length;
+}
+
 /** Recognises a game whose CSV was imported earlier, and which therefore has no local copy by id. */
 export function matchCsvCopy(csvGames: Game[], incomingGame: Game): GameMatch | null {
   const candidates = csvGames.filter(({ rounds }) => rounds.length === incomingGame.rounds.length);
   const match = matchGameByDeltas(candidates, incomingGame);
-  return match?.relation === 'identical' ? match : null;
+  if (match?.relation !== 'identical') {
+    return null;
+  }
+  const addsDetails = countImportedRounds(incomingGame) < countImportedRounds(match.localGame);
+  return addsDetails ? { ...match, relation: 'csvOriginal' } : match;
 }
 
 export interface GamePairing {

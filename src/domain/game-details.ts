@@ -2,6 +2,7 @@ import type { EndCondition, Game } from './game';
 import { MAX_GAME_TITLE_LENGTH, MAX_ROUND_COUNT, MAX_TARGET_SCORE } from './limits';
 import { calculateTotals } from './ranking';
 import { createFailure, createSuccess, type Result } from './result';
+import { countPlayedRounds } from './round-numbering';
 import { countCodePoints, normalizeText } from './text';
 
 type GameDetailsError =
@@ -42,7 +43,7 @@ export function getEndConditionProgress(game: Game): EndConditionProgress | null
   }
   const currentValue =
     game.endCondition.kind === 'roundCount'
-      ? game.rounds.filter((round) => round.kind !== 'penalty').length
+      ? countPlayedRounds(game.rounds)
       : Math.max(...calculateTotals(game).map(({ total }) => total));
   return { ...game.endCondition, currentValue, isReached: currentValue >= game.endCondition.value };
 }

@@ -22,9 +22,11 @@ export function copyGame(game: Game, id: Game['id']): Game {
   return { ...game, id, sourceGameId: getOriginalGameId(game) };
 }
 
-/** `incomingGame` under the identity of the local game. */
+/** `incomingGame` under the id of the local game. */
 export function replaceLocalGame(localGame: Game, incomingGame: Game): Game {
-  const { id, sourceGameId } = localGame;
+  const { id } = localGame;
+  const originalId = getOriginalGameId(incomingGame);
+  const sourceGameId = originalId === id ? localGame.sourceGameId : originalId;
   return { ...incomingGame, id, sourceGameId, title: incomingGame.title ?? localGame.title };
 }
 

@@ -3,6 +3,7 @@ import { countBy, maxBy, minBy } from 'es-toolkit/array';
 import { type Game, getRoundRules } from './game';
 import type { PlayerId } from './player';
 import { calculateRunningTotals } from './ranking';
+import { numberRounds } from './round-numbering';
 import { findContractOutcome } from './scoring';
 
 interface ContractTally {
@@ -43,13 +44,13 @@ function findMostFrequentIds(playerIds: PlayerId[]): Pick<GameHighlight, 'player
 
 /** Omits a highlight whose value is 0. */
 export function listGameHighlights(game: Game): GameHighlight[] {
-  const roundScores = game.rounds.flatMap((round, roundIndex) =>
+  const roundScores = numberRounds(game.rounds).flatMap(({ round, roundNumber }) =>
     round.kind === 'penalty'
       ? []
       : Object.values(round.deltas).map((value) => ({
           playerIds: round.dealtPlayerIds.filter((playerId) => round.deltas[playerId] === value),
           value,
-          roundNumber: roundIndex + 1,
+          roundNumber,
         })),
   );
   const takerIds = game.rounds.flatMap((round) =>

@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit/array';
+
 import type { Player } from './player';
 
 export interface PlayerWithInitials extends Player {
@@ -32,7 +34,9 @@ export function addInitials<Named extends { name: string }>(
 ): (Named & { initials: string })[] {
   const firstLetters = players.map((player) => getFirstLetter(player.name));
   const usedInitials = new Set<string>();
-  return players.map((player) => {
+  const initialsByName = new Map<string, string>();
+  // Name order, so that two players do not exchange initials between a game and a list.
+  for (const player of sortBy(players, ['name'])) {
     const firstLetter = getFirstLetter(player.name);
     const hasCollision =
       firstLetters.indexOf(firstLetter) !== firstLetters.lastIndexOf(firstLetter);
@@ -41,6 +45,12 @@ export function addInitials<Named extends { name: string }>(
       candidates.find((candidate) => !usedInitials.has(candidate)) ??
       createFallbackInitials(firstLetter, usedInitials);
     usedInitials.add(initials);
-    return { ...player, initials };
-  });
+    initialsByName.set(player.name, initials);
+  }
+  return players.map((player) => ({ ...player, initials: initialsByName.get(player.name) ?? '' }));
+}
+
+/** "Jean-Pierre" gives "J-Pierre", which differs from "J-Paul" even when truncated. */
+export function shortenCompoundName(name: string): string {
+  return name.replace(/^(\p{L})\p{L}+-(?=\p{L})/u, '$1-');
 }

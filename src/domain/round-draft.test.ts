@@ -152,6 +152,12 @@ describe('reconcileDraft', () => {
       expect(reconcileDraft(draft, context).takerId).toBe('camille');
     });
 
+    test('drops the correction when one of its players has no seat', () => {
+      const seatedPlayerIds = ['camille', 'hugo', 'ines', 'leo', 'margot'];
+
+      expect(reconcileDraft(draft, { ...context, seatedPlayerIds }).lineupCorrection).toBeNull();
+    });
+
     test('drops the correction when defaultLineup changes', () => {
       expect(reconcileDraft(draft, buildDraftContext(7)).lineupCorrection).toBeNull();
     });

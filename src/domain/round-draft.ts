@@ -1,3 +1,4 @@
+import { isSubset } from 'es-toolkit/array';
 import { mapValues, pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 
@@ -14,6 +15,7 @@ import {
   type Contract,
   type ContractRoundInput,
   CONTRACTS,
+  getParticipantIds,
   hasPartnerStep,
   type Lineup,
   NO_BONUSES,
@@ -40,6 +42,7 @@ export interface RoundDraft {
 /** What a draft is validated against. */
 export interface DraftContext {
   defaultLineup: Lineup;
+  seatedPlayerIds: PlayerId[];
   rules: RuleSet;
   /** The contract of the round being edited, which stays selectable whatever `rules` say. */
   recordedContract: Contract | null;
@@ -91,7 +94,7 @@ export function isDraftEmpty(draft: RoundDraft): boolean {
 export function getSelectableContracts({
   rules,
   recordedContract,
-}: Omit<DraftContext, 'defaultLineup'>): Contract[] {
+}: Pick<DraftContext, 'rules' | 'recordedContract'>): Contract[] {
   return CONTRACTS.filter(
     (contract) =>
       contract !== 'pousse' || rules.pousseContractEnabled || contract === recordedContract,
@@ -121,11 +124,20 @@ export function setDraftPoints(draft: RoundDraft, points: PointsInput): RoundDra
   return { ...draft, points, oudlers: countedOudlers ?? draft.oudlers };
 }
 
+function hasValidLineupCorrection(
+  { lineupCorrection }: RoundDraft,
+  context: DraftContext,
+): boolean {
+  return (
+    lineupCorrection !== null &&
+    isEqual(lineupCorrection.original, context.defaultLineup) &&
+    isSubset(context.seatedPlayerIds, getParticipantIds(lineupCorrection.corrected))
+  );
+}
+
 /** Clears each answer that the current players, the rules or another answer no longer allow. */
 export function reconcileDraft(draft: RoundDraft, context: DraftContext): RoundDraft {
-  const lineupCorrection = isEqual(draft.lineupCorrection?.original, context.defaultLineup)
-    ? draft.lineupCorrection
-    : null;
+  const lineupCorrection = hasValidLineupCorrection(draft, context) ? draft.lineupCorrection : null;
   const lineup = lineupCorrection?.corrected ?? context.defaultLineup;
   const isDealtIn = (playerId: PlayerId): boolean => lineup.dealtPlayerIds.includes(playerId);
 

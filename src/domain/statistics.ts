@@ -4,7 +4,7 @@ import type { DateRange } from './date-range';
 import type { GameId } from './game';
 import type { PlayerId } from './player';
 import { assignRanks } from './ranking';
-import type { Contract, OudlerCount, RoundId } from './round';
+import type { Contract, OudlerCount, RoundId, Side } from './round';
 
 // docs/rules.md defines each figure.
 
@@ -68,6 +68,7 @@ export interface RoundRecord {
   gameId: GameId;
   roundId: RoundId;
   contract: Contract;
+  side: Side;
   delta: number;
   createdAt: number;
 }

@@ -4,6 +4,7 @@ import type { Game } from '@/domain/game';
 import { MAX_GAME_FILE_MEGABYTES } from '@/domain/limits';
 import type { PlayerId } from '@/domain/player';
 import type { Round } from '@/domain/round';
+import { numberRounds } from '@/domain/round-numbering';
 import { getSeatedPlayerIds } from '@/domain/seating';
 
 import { CSV_DETAIL_COLUMNS, escapeCsvName } from './csv-cells';
@@ -30,8 +31,8 @@ export function encodeGameCsv(game: Game, getProfile: GetProfile): EncodedFile {
         ];
 
   const header = [...CSV_DETAIL_COLUMNS, ...playerIds.map(getNameCell)];
-  const rows = game.rounds.map((round, roundIndex) => [
-    roundIndex + 1,
+  const rows = numberRounds(game.rounds).map(({ round, roundNumber }) => [
+    roundNumber,
     getNameCell(round.dealerPlayerId),
     ...getDeclarationCells(round),
     ...playerIds.map((playerId) => round.deltas[playerId] ?? null),

@@ -18,13 +18,15 @@ export interface ScoreRow {
   rowNumber: number;
   /** The cell of the `round` column. */
   label: string;
+  /** `imported`, unless the cell of the `contract` column names an all-passed round or a penalty. */
+  kind: 'imported' | 'passed' | 'penalty';
   details: Pick<ImportedRoundInput, 'dealerPlayerId' | keyof ContractDeclaration>;
   /** Deltas or running totals. A player with a blank cell has no entry. */
   scores: Record<PlayerId, number>;
 }
 
-/** Keyed by search key, letters only. `null` is a known row without a contract. */
-const CONTRACTS_BY_NAME = new Map<string, Contract | null>([
+/** Keyed by `getContractKey`, like `KINDS_BY_NAME`. */
+const CONTRACTS_BY_NAME = new Map<string, Contract>([
   ['petite', 'petite'],
   ['prise', 'petite'],
   ['p', 'petite'],
@@ -37,16 +39,23 @@ const CONTRACTS_BY_NAME = new Map<string, Contract | null>([
   ['gardecontre', 'gardeContre'],
   ['gardecontrelechien', 'gardeContre'],
   ['gc', 'gardeContre'],
-  ['passed', null],
-  ['passe', null],
-  ['penalty', null],
-  ['penalite', null],
 ]);
+const KINDS_BY_NAME = new Map<string, ScoreRow['kind']>([
+  ['passed', 'passed'],
+  ['passe', 'passed'],
+  ['penalty', 'penalty'],
+  ['penalite', 'penalty'],
+]);
+
+function getContractKey(cell: string): string {
+  return getSearchKey(cell).replace(/[^a-z]/g, '');
+}
 
 // Each cell parser returns `undefined` for an invalid cell.
 
 function parseContract(cell: string): Contract | null | undefined {
-  return CONTRACTS_BY_NAME.get(getSearchKey(cell).replace(/[^a-z]/g, ''));
+  const key = getContractKey(cell);
+  return KINDS_BY_NAME.has(key) ? null : CONTRACTS_BY_NAME.get(key);
 }
 
 function parseTakerPoints(cell: string): number | undefined {
@@ -105,8 +114,9 @@ export function readScoreRow(
       scores[id] = score;
     }
   }
+  const kind = KINDS_BY_NAME.get(getContractKey(getCell(detailIndexes.contract))) ?? 'imported';
   const [firstError] = errors;
   return firstError
     ? createFailure(firstError)
-    : createSuccess({ rowNumber, label: getCell(detailIndexes.round), details, scores });
+    : createSuccess({ rowNumber, label: getCell(detailIndexes.round), kind, details, scores });
 }

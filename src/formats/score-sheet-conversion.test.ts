@@ -53,7 +53,7 @@ test('with 9 players, the one who played least recently is paused', () => {
   ]);
 });
 
-test('imported deltas survive recomputeRounds', () => {
+test('recomputeRounds leaves imported deltas unchanged', () => {
   const game = readGame('taker,contract,oudlers,points,A,B,C\nA,garde,2,41,14,-7,-7');
 
   const recomputedGame = recomputeRounds(changeGameRules(game, buildRules({ base: 50 })));
@@ -99,4 +99,14 @@ test.each([
   ],
 ])('a row with %s is reported by number', (_description, text, expectedError) => {
   expect(convertText(text).error).toEqual(expectedError);
+});
+
+test.each([
+  ['A,passed,0,0,0', { kind: 'passed' }],
+  ['A,Pénalité,10,-20,10', { kind: 'penalty', penalizedPlayerId: 'B', penaltyAmount: 10 }],
+  [',passed,0,0,0', { kind: 'imported' }],
+  ['A,passed,2,-1,-1', { kind: 'imported' }],
+  ['A,penalty,15,-20,5', { kind: 'imported' }],
+])('the row %s converts to %j', (row, expectedRound) => {
+  expect(readGame(`dealer,contract,A,B,C\n${row}`).rounds).toMatchObject([expectedRound]);
 });

@@ -6,15 +6,13 @@ import { createPlaceholderPlayerId, type GameTransfer } from '@/domain/game-tran
 import { MAX_ACTIVE_PLAYER_COUNT, MAX_ROUND_COUNT } from '@/domain/limits';
 import type { PlayerId } from '@/domain/player';
 import { collectResults, createFailure, createSuccess, type Result } from '@/domain/result';
-import type { ImportedRoundInput } from '@/domain/round';
-import { validateRoundInput } from '@/domain/round-validation';
 import { DEFAULT_RULE_SET } from '@/domain/rule-set';
-import { sumDeltas } from '@/domain/scoring';
 import { getNextDealerId, type Seat } from '@/domain/seating';
 
 import type { CsvError } from './csv-error';
 import type { ScoreSheet } from './csv-import';
 import type { ScoreRow } from './csv-row';
+import { convertRowToRound } from './score-row-conversion';
 
 export interface ScoreSheetOptions {
   rowMode: 'deltas' | 'runningTotals';
@@ -31,28 +29,6 @@ function convertTotalsToDeltas(rows: ScoreRow[]): ScoreRow[] {
     previousTotals = { ...previousTotals, ...row.scores };
     return { ...row, scores: deltas };
   });
-}
-
-function convertRowToRound(
-  { rowNumber, details, scores: deltas }: ScoreRow,
-  playerIds: PlayerId[],
-): Result<ImportedRoundInput, CsvError> {
-  const sum = sumDeltas(deltas);
-  if (sum !== 0) {
-    return createFailure({ kind: 'csvUnbalancedRow', rowNumber, sum });
-  }
-  const { dealerPlayerId, takerId, partnerId } = details;
-  const round: ImportedRoundInput = {
-    kind: 'imported',
-    ...details,
-    partnerId: partnerId === takerId ? null : partnerId,
-    dealtPlayerIds: Object.keys(deltas),
-    deadPlayerIds: dealerPlayerId === null || dealerPlayerId in deltas ? [] : [dealerPlayerId],
-    deltas,
-  };
-  return validateRoundInput(round, playerIds).ok
-    ? createSuccess(round)
-    : createFailure({ kind: 'csvInconsistentRow', rowNumber });
 }
 
 /** Beyond the table's capacity, those who played least recently are paused. */

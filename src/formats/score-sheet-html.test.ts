@@ -11,15 +11,19 @@ function buildSheet(text: string, columnCount = 1): PrintableSheet {
     totalLabel: text,
     columns: range(columnCount).map(() => ({ name: text, total: text })),
     rows: [
-      { description: text, cells: range(columnCount).map(() => ({ score: text, isTaker: true })) },
+      {
+        roundLabel: text,
+        description: text,
+        cells: range(columnCount).map(() => ({ score: text, isTaker: true })),
+      },
     ],
   };
 }
 
-test('renderScoreSheetHtml escapes <b> in each of its 11 text positions', () => {
+test('renderScoreSheetHtml escapes <b> in each of its 12 text positions', () => {
   const html = renderScoreSheetHtml(buildSheet('<b>&'));
 
-  expect(html.match(/&lt;b&gt;&amp;/g)).toHaveLength(11);
+  expect(html.match(/&lt;b&gt;&amp;/g)).toHaveLength(12);
   expect(html).not.toContain('<b>');
 });
 

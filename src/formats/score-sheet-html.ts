@@ -9,7 +9,7 @@ export interface PrintableSheet {
   ranking: { rank: string; name: string; total: string; isWinner: boolean }[];
   totalLabel: string;
   columns: { name: string; total: string }[];
-  rows: { description: string; cells: { score: string; isTaker: boolean }[] }[];
+  rows: { roundLabel: string; description: string; cells: { score: string; isTaker: boolean }[] }[];
 }
 
 const COLUMNS_PER_TABLE = 8;
@@ -26,7 +26,7 @@ const STYLE_SHEET = `
   table { width: 100%; margin-top: 16pt; border-collapse: collapse; font-variant-numeric: tabular-nums; }
   tr { break-inside: avoid; }
   th, td { padding: 4pt; border-bottom: 1px solid #E0D9C8; text-align: right; }
-  th { border-bottom: 2px solid #14573F; overflow-wrap: anywhere; }
+  th { max-width: 50pt; border-bottom: 2px solid #14573F; font-size: 9pt; overflow-wrap: break-word; }
   .label { color: #5F675F; font-size: 8.5pt; text-align: left; }
   .taker { background: #ECE6D8; font-weight: 700; }
   .total td { border-top: 2px solid #14573F; border-bottom: 0; font-size: 11pt; font-weight: 700; }
@@ -42,9 +42,9 @@ function renderTable({ columns, rows, totalLabel }: PrintableSheet, startIndex: 
   const visibleColumns = columns.slice(startIndex, endIndex);
   const nameCells = visibleColumns.map(({ name }) => renderText('th', name)).join('');
   const totalCells = visibleColumns.map(({ total }) => renderText('td', total)).join('');
-  const bodyRows = rows.map(({ description, cells }, roundIndex) => {
+  const bodyRows = rows.map(({ roundLabel, description, cells }) => {
     const labelCells =
-      renderText('td', String(roundIndex + 1), 'label') + renderText('td', description, 'label');
+      renderText('td', roundLabel, 'label') + renderText('td', description, 'label');
     const scoreCells = cells
       .slice(startIndex, endIndex)
       .map(({ score, isTaker }) => renderText('td', score, isTaker ? 'taker' : ''));

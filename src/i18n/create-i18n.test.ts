@@ -23,9 +23,9 @@ test.each([
 );
 
 test.each([
-  ['fr-FR', 0, '0 donne'],
-  ['fr-FR', 1, '1 donne'],
-  ['fr-CA', 2, '2 donnes'],
+  ['fr-FR', 0, '0\u00A0donne'],
+  ['fr-FR', 1, '1\u00A0donne'],
+  ['fr-CA', 2, '2\u00A0donnes'],
   ['en-GB', 0, '0 rounds'],
   ['en-US', 1, '1 round'],
 ])('the %s plural of %d is "%s"', (locale, count, expectedText) => {

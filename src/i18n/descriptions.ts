@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import type { Game } from '@/domain/game';
 import type { PlayerId } from '@/domain/player';
 import { type Contract, type Lineup, listPoignees, type RoundInput } from '@/domain/round';
+import { countPlayedRounds } from '@/domain/round-numbering';
 import type { RuleSet } from '@/domain/rule-set';
 import {
   type ContractOutcome,
@@ -102,7 +103,17 @@ export function describeBonuses(
   ]);
 }
 
+/** "11 rounds" */
+export function describeRoundCount(t: TFunction, { rounds }: Game): string {
+  return t('common.roundCount', { count: countPlayedRounds(rounds) });
+}
+
+/** "Round 12", or "Penalty". */
+export function getRoundTitle(t: TFunction, { kind }: RoundInput, roundNumber: number): string {
+  return kind === 'penalty' ? t('tarot.penalty') : t('common.roundNumber', { roundNumber });
+}
+
 /** "5 players · 11 rounds" */
-export function describeGameSize(t: TFunction, { seats, rounds }: Game): string {
-  return `${t('common.playerCount', { count: seats.length })} · ${t('common.roundCount', { count: rounds.length })}`;
+export function describeGameSize(t: TFunction, game: Game): string {
+  return `${t('common.playerCount', { count: game.seats.length })} · ${describeRoundCount(t, game)}`;
 }

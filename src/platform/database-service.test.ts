@@ -6,7 +6,7 @@ import { databaseService } from './database-service';
 // Both native modules report the directory as a path, without a scheme.
 jest.mock('expo-sqlite', () => ({
   defaultDatabaseDirectory: '/mock/document/SQLite',
-  openDatabaseAsync: jest.fn(),
+  openDatabaseAsync: jest.fn(async () => ({})),
 }));
 
 const databaseDirectory = new Directory('file:///mock/document/SQLite');
@@ -18,6 +18,12 @@ test('openDatabase opens tarot.db, the file of every earlier release', async () 
   await databaseService.openDatabase();
 
   expect(openDatabaseAsync).toHaveBeenCalledWith('tarot.db');
+});
+
+test('openDatabase returns the same connection on every call', async () => {
+  const connection = await databaseService.openDatabase();
+
+  expect(await databaseService.openDatabase()).toBe(connection);
 });
 
 test.each([

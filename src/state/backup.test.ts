@@ -1,6 +1,6 @@
+import { launchSeededApp } from '@test/app-session';
 import { decodeText } from '@test/format-helpers';
 import { getLastSharedFile } from '@test/test-services';
-import { launchSeededApp } from '@test/transfer-actions';
 
 import { shareBackupAtom } from './backup';
 import { applyOwnershipAtom } from './entitlement';

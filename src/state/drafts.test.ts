@@ -1,6 +1,5 @@
-import { type AppSession, launchApp } from '@test/app-session';
+import { type AppSession, launchSeededApp } from '@test/app-session';
 import { buildDefaultRounds, buildGame, buildRound, type RoundOverrides } from '@test/builders';
-import { createTestDatabase } from '@test/test-database';
 
 import { selectDraft } from '@/database/draft-queries';
 
@@ -26,7 +25,7 @@ function saveRound(target: RoundTarget, overrides?: RoundOverrides) {
 beforeEach(async () => {
   jest.useFakeTimers();
   const games = [buildGame({ rounds: buildDefaultRounds(1) }), buildGame({ id: 'game-2' })];
-  app = await launchApp(await createTestDatabase({ games }));
+  app = await launchSeededApp({ games });
   app.store.set(selectDraftTakerAtom, 'game-1', 'hugo');
 });
 

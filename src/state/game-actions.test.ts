@@ -1,6 +1,5 @@
-import { type AppSession, launchApp, relaunchSession } from '@test/app-session';
+import { type AppSession, launchSeededApp, relaunchSession } from '@test/app-session';
 import { buildDefaultRounds, buildGame } from '@test/builders';
-import { createTestDatabase } from '@test/test-database';
 
 import { undoSnapshotAtom } from './commit';
 import { flushDraftsAtom, getDraftAtom, selectDraftTakerAtom } from './drafts';
@@ -18,7 +17,7 @@ const getGame = () => app.store.get(getGameAtom(GAME.id));
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  app = await launchApp(await createTestDatabase({ games: [GAME] }));
+  app = await launchSeededApp({ games: [GAME] });
 });
 
 describe('the undo snapshot of a round deletion', () => {

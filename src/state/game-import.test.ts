@@ -1,5 +1,5 @@
 import { SAMPLE_PLAYERS } from '@dev/fixtures/sample-players';
-import { type AppSession, readAppState, relaunchSession } from '@test/app-session';
+import { type AppSession, launchSeededApp, readAppState, relaunchSession } from '@test/app-session';
 import { appendRounds, buildGame } from '@test/builders';
 import {
   createProfileLookup,
@@ -7,7 +7,7 @@ import {
   replaceIdsWithNames,
 } from '@test/format-helpers';
 import { ARBITRARY_PLAYERS, gameArbitrary } from '@test/game-arbitrary';
-import { launchSeededApp, listTakerPoints, pickFile } from '@test/transfer-actions';
+import { listTakerPoints, pickFile } from '@test/transfer-actions';
 import * as fc from 'fast-check';
 
 import type { Game } from '@/domain/game';
@@ -108,6 +108,7 @@ describe('a game that is not on the phone', () => {
   test('leaves no profile when a later statement fails', async () => {
     const session = await launchSeededApp({ players: [] });
     const plan = planCodeImport(session, GAME);
+    // Statement 1 is BEGIN and the next 4 insert the profiles, so 12 is part of the game.
     session.database.failStatement(12);
 
     const result = confirmImport(session, plan);
@@ -264,7 +265,7 @@ describe('a CSV', () => {
     expect((await planCsvImport(session, incomingGame)).match.relation).toBe(relation);
   });
 
-  describe('exported on one side of a join', () => {
+  describe('exported before or after addPlayer', () => {
     const joinedGame = appendRounds(unwrapResult(addPlayer(GAME, 'margot', 4)), [{}]);
 
     test('is recognised when the local game has the added player', async () => {
@@ -284,17 +285,31 @@ describe('a CSV', () => {
     });
   });
 
-  test('that was imported first is recognised when the code of its game arrives', async () => {
-    const session = await launchSeededApp({ games: [] });
-    confirmImport(session, await planCsvImport(session, GAME));
+  describe('that was imported before the code of its game', () => {
+    let session: AppSession;
 
-    const plan = planImport(
-      session.store,
-      { game: GAME, players: SAMPLE_PLAYERS },
-      { isCsv: false, chosenMapping: null },
-    );
+    beforeEach(async () => {
+      session = await launchSeededApp({ games: [] });
+      confirmImport(session, await planCsvImport(session, GAME));
+    });
 
-    expect(plan.match.relation).toBe('identical');
+    test('has the relation csvOriginal', () => {
+      expect(planCodeImport(session, GAME).match.relation).toBe('csvOriginal');
+    });
+
+    test('is replaced by the game with its bonuses', () => {
+      confirmImport(session, planCodeImport(session, GAME));
+
+      expect(readAppState(session).games).toMatchObject([
+        { rounds: [{}, {}, { petitAuBout: 'attack' }] },
+      ]);
+    });
+
+    test('is identical to that code once replaced', () => {
+      confirmImport(session, planCodeImport(session, GAME));
+
+      expect(planCodeImport(session, GAME).match.relation).toBe('identical');
+    });
   });
 
   test('of another game of the same players is stored without a sourceGameId', async () => {

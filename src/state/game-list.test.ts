@@ -1,7 +1,6 @@
 import { SAMPLE_PLAYERS } from '@dev/fixtures/sample-players';
-import { launchApp } from '@test/app-session';
+import { launchSeededApp } from '@test/app-session';
 import { buildGame } from '@test/builders';
-import { createTestDatabase } from '@test/test-database';
 import { range } from 'es-toolkit/math';
 
 import type { Game } from '@/domain/game';
@@ -17,7 +16,7 @@ import {
 } from './game-list';
 
 async function createStore(games: Game[], players = SAMPLE_PLAYERS) {
-  return (await launchApp(await createTestDatabase({ games, players }))).store;
+  return (await launchSeededApp({ games, players })).store;
 }
 
 const listGameIds = (store: AppStore) => store.get(gameListAtom).games.map(({ id }) => id);

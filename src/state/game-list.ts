@@ -27,7 +27,7 @@ function createGameOverview(
   profileById: Record<PlayerId, Player>,
 ): GameOverview {
   const getPlayer = createPlayerLookup(game.seats, profileById);
-  const leaderIds = getLeaderIds(game.seats, game.roundCount);
+  const leaderIds = getLeaderIds(game.seats, game.roundCount + game.penaltyCount);
   const players = game.seats.map(({ playerId, state, total }) => ({
     ...getPlayer(playerId),
     state,

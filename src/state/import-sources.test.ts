@@ -1,8 +1,9 @@
 import { SAMPLE_PLAYERS } from '@dev/fixtures/sample-players';
+import { launchSeededApp } from '@test/app-session';
 import { buildGame } from '@test/builders';
 import { createProfileLookup } from '@test/format-helpers';
 import { byteMutationArbitrary } from '@test/mutation-arbitraries';
-import { launchSeededApp, pickFile } from '@test/transfer-actions';
+import { pickFile } from '@test/transfer-actions';
 import * as fc from 'fast-check';
 
 import { unwrapResult } from '@/domain/result';

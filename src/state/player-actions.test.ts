@@ -1,6 +1,5 @@
-import { type AppSession, launchApp } from '@test/app-session';
+import { type AppSession, launchSeededApp } from '@test/app-session';
 import { buildGame } from '@test/builders';
-import { createTestDatabase } from '@test/test-database';
 
 import { createPlayerAtom, deleteOrArchivePlayerAtom, savePlayerAtom } from './player-actions';
 import { playerByIdAtom } from './players';
@@ -12,7 +11,7 @@ const createPlayer = (name: string) => app.store.set(createPlayerAtom, { name, c
 
 beforeEach(async () => {
   const games = [buildGame({ rounds: [{ takerId: 'hugo' }] })];
-  app = await launchApp(await createTestDatabase({ games }));
+  app = await launchSeededApp({ games });
 });
 
 test('deleteOrArchivePlayerAtom archives a profile that has a seat', () => {

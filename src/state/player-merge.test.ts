@@ -1,6 +1,5 @@
-import { type AppSession, launchApp, readAppState, relaunchSession } from '@test/app-session';
+import { type AppSession, launchSeededApp, readAppState, relaunchSession } from '@test/app-session';
 import { buildGame } from '@test/builders';
-import { createTestDatabase } from '@test/test-database';
 
 import { getDraftAtom, selectDraftTakerAtom } from './drafts';
 import { getGameAtom } from './games';
@@ -12,7 +11,7 @@ let app: AppSession;
 beforeEach(async () => {
   jest.useFakeTimers();
   const games = [buildGame({ rounds: [{ takerId: 'hugo' }] })];
-  app = await launchApp(await createTestDatabase({ games }));
+  app = await launchSeededApp({ games });
 });
 
 test('mergePlayersAtom gives the seat and the rounds of the source to the target', () => {

@@ -1,11 +1,11 @@
 import { SAMPLE_PLAYERS } from '@dev/fixtures/sample-players';
 import type { Fixture } from '@dev/fixtures/seed-database';
-import { type AppSession, readAppState, relaunchSession } from '@test/app-session';
+import { type AppSession, launchSeededApp, readAppState, relaunchSession } from '@test/app-session';
 import { appendRounds, buildGame, buildRules } from '@test/builders';
 import { decodeText, omitRoundIds } from '@test/format-helpers';
 import { ARBITRARY_PLAYERS, gameArbitrary } from '@test/game-arbitrary';
 import { getLastSharedFile } from '@test/test-services';
-import { launchSeededApp, listTakerPoints, pickFile } from '@test/transfer-actions';
+import { listTakerPoints, pickFile } from '@test/transfer-actions';
 import * as fc from 'fast-check';
 
 import { CONFLICT_RESOLUTIONS } from '@/domain/game-import';

@@ -5,14 +5,16 @@ import type { Game } from '@/domain/game';
 import {
   appendRound,
   deleteRound,
+  findRound,
   insertRound,
   replaceRound,
   type RoundError,
 } from '@/domain/game-rounds';
 import type { Result } from '@/domain/result';
 import type { RoundId, RoundInput } from '@/domain/round';
+import { getRoundNumber } from '@/domain/round-numbering';
 
-import type { ActionResult } from './commit';
+import type { ActionResult, UndoableAction } from './commit';
 import { type GameNotFoundError, updateGameAtom } from './game-actions';
 
 /** `insert` adds a round before `roundId`. */
@@ -20,8 +22,20 @@ export type RoundTarget = { mode: 'append' } | { mode: 'edit' | 'insert'; roundI
 
 type RoundActionResult = ActionResult<void, RoundError | GameNotFoundError>;
 
-function getRoundNumber(game: Game, roundId: RoundId): number {
-  return game.rounds.findIndex((round) => round.id === roundId) + 1;
+function createUndoableAction(
+  game: Game,
+  target: RoundTarget,
+  roundKind: RoundInput['kind'] | undefined,
+  change: 'Saved' | 'Edited' | 'Deleted',
+): UndoableAction {
+  if (roundKind === 'penalty') {
+    return { kind: `penalty${change}` };
+  }
+  const roundIndex =
+    target.mode === 'append'
+      ? game.rounds.length
+      : game.rounds.findIndex(({ id }) => id === target.roundId);
+  return { kind: `round${change}`, roundNumber: getRoundNumber(game.rounds, roundIndex) };
 }
 
 function applyRoundInput(
@@ -50,11 +64,12 @@ export const saveRoundAtom = atom(
     const consumesDraft = target.mode === 'append' && input.kind !== 'penalty';
     return set(updateGameAtom, transition.value, {
       draft: consumesDraft ? null : undefined,
-      undoableAction: {
-        kind: target.mode === 'edit' ? 'roundEdited' : 'roundSaved',
-        roundNumber:
-          target.mode === 'append' ? game.rounds.length + 1 : getRoundNumber(game, target.roundId),
-      },
+      undoableAction: createUndoableAction(
+        game,
+        target,
+        input.kind,
+        target.mode === 'edit' ? 'Edited' : 'Saved',
+      ),
     });
   },
 );
@@ -67,7 +82,12 @@ export const deleteRoundAtom = atom(
       return transition;
     }
     return set(updateGameAtom, transition.value, {
-      undoableAction: { kind: 'roundDeleted', roundNumber: getRoundNumber(game, roundId) },
+      undoableAction: createUndoableAction(
+        game,
+        { mode: 'edit', roundId },
+        findRound(game, roundId)?.round.kind,
+        'Deleted',
+      ),
     });
   },
 );

@@ -1,6 +1,6 @@
+import { launchSeededApp } from '@test/app-session';
 import { buildGame } from '@test/builders';
 import { getLastSharedFile } from '@test/test-services';
-import { launchSeededApp } from '@test/transfer-actions';
 import { unzipSync } from 'fflate';
 
 import { shareDatabaseFiles, shareGameFileAtom } from './sharing';

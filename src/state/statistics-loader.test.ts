@@ -138,8 +138,8 @@ function buildPeriod(firstDay: string, lastDay = firstDay): Period {
   };
 }
 
-function getFigureByPlayerId({ players }: Statistics, figureName: string) {
-  return Object.fromEntries(players.map((player) => [player.playerId, player[figureName]]));
+function getMetricByPlayerId({ players }: Statistics, metricName: string) {
+  return Object.fromEntries(players.map((player) => [player.playerId, player[metricName]]));
 }
 
 describe('overview', () => {
@@ -160,8 +160,8 @@ describe('overview', () => {
       'bestGameId',
       { camille: 'tied', hugo: 'imported', ines: 'evening', leo: 'evening', margot: 'evening' },
     ],
-  ])('%s of each player', async (figureName, expectedFigures) => {
-    expect(getFigureByPlayerId(await queryStatistics(), figureName)).toEqual(expectedFigures);
+  ])('%s of each player', async (metricName, expectedFigures) => {
+    expect(getMetricByPlayerId(await queryStatistics(), metricName)).toEqual(expectedFigures);
   });
 
   test('the leader of an unfinished game has no win or final score', async () => {
@@ -179,7 +179,7 @@ describe('overview', () => {
 
     const statistics = await queryStatistics({ games: [game] });
 
-    expect(getFigureByPlayerId(statistics, 'roundCount')).toMatchObject({
+    expect(getMetricByPlayerId(statistics, 'roundCount')).toMatchObject({
       camille: 1,
       hugo: 1,
       ines: 2,
@@ -309,9 +309,16 @@ describe('details of one player', () => {
       gameId: 'unfinished',
       roundId: 'unfinished-1',
       contract: 'garde',
+      side: 'attack',
       delta: 400,
       createdAt: Date.parse('2027-01-02T20:00:01'),
     });
+  });
+
+  test('worstRound has the side defense when another player took', async () => {
+    const game = buildGame({ rounds: [{ takerId: 'hugo' }] });
+
+    expect((await queryPlayerDetails('camille', [game])).worstRound.side).toBe('defense');
   });
 
   test('worstRound excludes an imported round without a contract', async () => {
@@ -377,7 +384,7 @@ describe.each([
   ['date range', { period: buildPeriod('2026-12-06', '2026-12-18') }],
 ])('a %s filter that selects only the evening game', (_name, options) => {
   test('applies to totals', async () => {
-    expect(getFigureByPlayerId(await queryStatistics(options), 'total')).toEqual({
+    expect(getMetricByPlayerId(await queryStatistics(options), 'total')).toEqual({
       camille: 98,
       hugo: -261,
       ines: -109,
@@ -387,7 +394,7 @@ describe.each([
   });
 
   test('applies to wins', async () => {
-    expect(getFigureByPlayerId(await queryStatistics(options), 'winCount')).toEqual({
+    expect(getMetricByPlayerId(await queryStatistics(options), 'winCount')).toEqual({
       camille: 0,
       hugo: 0,
       ines: 0,
@@ -436,7 +443,7 @@ describe('date range bounds in Europe/Paris', () => {
 
     const statistics = await queryStatistics({ games: [game], period: buildPeriod(day) });
 
-    expect(getFigureByPlayerId(statistics, 'total').camille).toBe(300);
+    expect(getMetricByPlayerId(statistics, 'total').camille).toBe(300);
   });
 });
 
@@ -455,10 +462,10 @@ describe('a finished game that ends after midnight, with its winner paused', () 
     ['2027-01-09', 'winCount', { camille: 0, hugo: 0, ines: 0, leo: 0 }],
     ['2027-01-10', 'winCount', { camille: 0, hugo: 0, ines: 0, leo: 1 }],
     ['2027-01-10', 'averageFinalScore', { camille: 50, hugo: -100, ines: -100, leo: 150 }],
-  ])('on %s has the %s %j', async (day, figureName, expectedFigures) => {
+  ])('on %s has the %s %j', async (day, metricName, expectedFigures) => {
     const statistics = await queryStatistics({ games: [game], period: buildPeriod(day) });
 
-    expect(getFigureByPlayerId(statistics, figureName)).toEqual(expectedFigures);
+    expect(getMetricByPlayerId(statistics, metricName)).toEqual(expectedFigures);
   });
 });
 

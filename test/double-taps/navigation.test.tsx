@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { getControl } from '@test/screen-queries';
 
 import { runScenario, SCOREBOARD_URL, SUMMARY_URL, TIMINGS } from './scenario';
 
@@ -162,7 +162,7 @@ describe.each(TIMINGS)('two taps $timing', ({ tapButtonTwice }) => {
   test('Players, profile row selects the Stats tab without pushing a route', async () => {
     const outcome = await runScenario({ url: '/players', name: 'Hugo' }, tapButtonTwice);
 
-    expect(screen.getByRole('tab', { name: 'Stats' })).toBeSelected();
+    expect(getControl('tab', 'Stats')).toBeSelected();
     expect(outcome).toEqual({ routeNames: [], sheetTitles: [], commitCount: 0, alertCount: 0 });
   });
 });

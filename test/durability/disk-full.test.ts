@@ -3,9 +3,8 @@ import { deleteGameAtom } from '@/state/game-actions';
 import { getGameAtom } from '@/state/games';
 import { saveRoundAtom } from '@/state/round-actions';
 
-import { type AppSession, launchApp, readAppState, relaunchSession } from '../app-session';
+import { type AppSession, launchSeededApp, readAppState, relaunchSession } from '../app-session';
 import { buildDefaultRounds, buildGame, buildRound } from '../builders';
-import { createTestDatabase } from '../test-database';
 
 function saveNextRound({ store }: AppSession) {
   const game = store.get(getGameAtom('game-1'));
@@ -17,7 +16,7 @@ const getRoundCount = ({ store }: AppSession) => store.get(getGameAtom('game-1')
 /** Forbids the file to grow, then saves rounds until SQLite itself returns an error. */
 async function saveRoundsUntilFailure() {
   const games = [buildGame(), buildGame({ id: 'old-game', rounds: buildDefaultRounds(200) })];
-  const app = await launchApp(await createTestDatabase({ games }));
+  const app = await launchSeededApp({ games });
   // SQLite raises a limit below the current page count to that count.
   app.database.getSqlite().run('PRAGMA max_page_count = 1');
   let savedRoundCount = 0;

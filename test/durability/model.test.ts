@@ -12,8 +12,7 @@ import { databaseAtom } from '@/state/dependencies';
 import { restoreGameSnapshotAtom } from '@/state/game-actions';
 import { getGameAtom } from '@/state/games';
 
-import { type AppSession, launchApp, readAppState, relaunchSession } from '../app-session';
-import { createTestDatabase } from '../test-database';
+import { type AppSession, launchSeededApp, readAppState, relaunchSession } from '../app-session';
 import { installFakeClock, seedUuids } from './deterministic-environment';
 import { assertGameInvariants } from './game-invariants';
 import type { ModelContext } from './model-action';
@@ -170,7 +169,7 @@ test(
     installFakeClock();
     seedUuids(SEED);
     const model: Model = {
-      app: await launchApp(await createTestDatabase()),
+      app: await launchSeededApp(),
       random: createRandom(SEED),
       expectedGames: new Map(),
       currentGameId: null,

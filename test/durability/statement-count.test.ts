@@ -4,9 +4,8 @@ import { getNextLineup } from '@/domain/game';
 import { getGameAtom } from '@/state/games';
 import { type RoundTarget, saveRoundAtom } from '@/state/round-actions';
 
-import { launchApp } from '../app-session';
+import { launchSeededApp } from '../app-session';
 import { buildDefaultRounds, buildGame, buildRound } from '../builders';
-import { createTestDatabase } from '../test-database';
 
 describe.each([
   { gameCount: 1, roundCount: 2 },
@@ -19,7 +18,7 @@ describe.each([
 
   /** Includes the statements needed to show the game again. */
   async function listSaveStatements(target: RoundTarget) {
-    const { store, database } = await launchApp(await createTestDatabase({ games }));
+    const { store, database } = await launchSeededApp({ games });
     const game = store.get(getGameAtom('game-0'));
     const startIndex = database.executedStatements.length;
     store.set(saveRoundAtom, game, target, buildRound({}, getNextLineup(game)));
@@ -28,7 +27,7 @@ describe.each([
   }
 
   test('a launch runs 9 statements', async () => {
-    const { database } = await launchApp(await createTestDatabase({ games }));
+    const { database } = await launchSeededApp({ games });
 
     expect(database.executedStatements).toHaveLength(9);
   });

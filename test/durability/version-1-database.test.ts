@@ -3,7 +3,6 @@ import path from 'node:path';
 
 import { getNextLineup } from '@/domain/game';
 import { calculateTotals, type PlayerTotal } from '@/domain/ranking';
-import { createDraftFromRound } from '@/domain/round-draft';
 import { scoreRounds } from '@/domain/round-scoring';
 import { getDraftAtom } from '@/state/drafts';
 import { entitlementAtom } from '@/state/entitlement';
@@ -14,7 +13,7 @@ import { saveRoundAtom } from '@/state/round-actions';
 import { settingsAtom } from '@/state/settings';
 
 import { type AppSession, launchApp, relaunchSession } from '../app-session';
-import { buildRound, buildRules } from '../builders';
+import { buildRound } from '../builders';
 import { openTestDatabase } from '../test-database';
 
 const SQL_DUMP = readFileSync(path.join(__dirname, '../fixtures/v1/database.sql'), 'utf8');
@@ -86,14 +85,27 @@ test('an archived profile stays archived', () => {
 });
 
 test('the draft keeps every answer', () => {
-  const round = buildRound({
+  expect(app.store.get(getDraftAtom('house-rules'))).toEqual({
+    lineupCorrection: null,
+    isPassed: false,
     takerId: 'leo',
     contract: 'gardeSans',
-    takerPoints: 47.5,
-    petitAuBout: 'defense',
+    call: null,
+    oudlers: 2,
+    points: {
+      mode: 'points',
+      side: 'attack',
+      value: { digits: '47', hasHalf: true, isPrefilled: true },
+    },
+    bonuses: {
+      petitAuBout: 'defense',
+      poigneeAttack: 'none',
+      poigneeDefense: 'none',
+      secondPoignee: 'none',
+      chelem: 'none',
+      miseres: [],
+    },
   });
-
-  expect(app.store.get(getDraftAtom('house-rules'))).toEqual(createDraftFromRound(round));
 });
 
 test('the settings keep every value', () => {
@@ -104,7 +116,23 @@ test('the settings keep every value', () => {
     dealDirection: 'counterclockwise',
     pointsMode: 'margin',
     scoreboardMode: 'runningTotals',
-    defaultRules: buildRules({ base: 20, miseryEnabled: true }),
+    defaultRules: {
+      base: 20,
+      multipliers: { petite: 1, pousse: 1.5, garde: 2, gardeSans: 4, gardeContre: 6 },
+      thresholds: { '0': 56, '1': 51, '2': 41, '3': 36 },
+      petitBonus: 10,
+      poignee: { simple: 20, double: 30, triple: 40 },
+      chelem: { announcedMade: 400, unannouncedMade: 200, announcedFailed: -200, defense: -200 },
+      pousseEnabled: false,
+      pousseFactor: 2,
+      miseryEnabled: true,
+      miseryValue: 10,
+      maxDealtPlayerCount: 5,
+      pousseContractEnabled: false,
+      marginRoundingStep: 1,
+      scoringMethod: 'multiplier',
+      contractValues: { petite: 10, pousse: 20, garde: 40, gardeSans: 80, gardeContre: 160 },
+    },
   });
 });
 

@@ -32,7 +32,7 @@ import { planRestoreAtom, restoreBackupAtom } from '@/state/restore';
 import { deleteRoundAtom, type RoundTarget, saveRoundAtom } from '@/state/round-actions';
 import { updateSettingsAtom } from '@/state/settings';
 
-import { type AppSession, launchApp } from '../app-session';
+import { type AppSession, launchApp, launchSeededApp } from '../app-session';
 import {
   buildGame,
   buildRound,
@@ -40,7 +40,7 @@ import {
   GAME_START_TIME,
   type RoundOverrides,
 } from '../builders';
-import { createTestDatabase, openTestDatabase } from '../test-database';
+import { openTestDatabase } from '../test-database';
 import { resolveWithTimers, seedUuids } from './deterministic-environment';
 
 type WriteResult = Result<unknown, { kind: string }>;
@@ -63,8 +63,8 @@ const STORED_GAME = changeGameRules(
   buildRules({ pousseEnabled: true, base: 30 }),
 );
 
-const NEWCOMER = { id: 'zoe', name: 'Zoé', color: '#12807C', archived: false, createdAt: 0 };
-const INCOMING_PLAYERS = [...SAMPLE_PLAYERS.slice(0, 2), NEWCOMER];
+const NEW_PROFILE = { id: 'zoe', name: 'Zoé', color: '#12807C', archived: false, createdAt: 0 };
+const INCOMING_PLAYERS = [...SAMPLE_PLAYERS.slice(0, 2), NEW_PROFILE];
 
 function buildIncomingGame(id: string): Game {
   return buildGame({ id, playerIds: ['camille', 'hugo', 'zoe'], rounds: [{ takerPoints: 60 }] });
@@ -151,7 +151,7 @@ export const WRITE_SCENARIOS: Record<string, PrepareWrite> = {
   'undo a round deletion': prepareUndo(prepareRoundDeletion),
   'undo a game deletion': prepareUndo(prepareGameDeletion),
   'undo an overwriting import': prepareUndo(prepareImport(STORED_GAME.id)),
-  'create profile': (store) => () => store.set(createPlayerAtom, NEWCOMER),
+  'create profile': (store) => () => store.set(createPlayerAtom, NEW_PROFILE),
   'rename profile': (store) => () =>
     store.set(savePlayerAtom, { ...store.get(playerByIdAtom).hugo, name: 'Hugues' }),
   'archive profile': (store) => () =>
@@ -166,7 +166,7 @@ export const WRITE_SCENARIOS: Record<string, PrepareWrite> = {
 };
 
 const createScenarioFile = once(async () => {
-  const { store, database } = await launchApp(await createTestDatabase({ games: [STORED_GAME] }));
+  const { store, database } = await launchSeededApp({ games: [STORED_GAME] });
   store.set(selectDraftTakerAtom, STORED_GAME.id, 'hugo');
   store.set(flushDraftsAtom);
   return database.getSqlite().export();

@@ -15,7 +15,8 @@ function defineRoundRecordQuery(
       JOIN rounds ON rounds.row_id = round_row_id
       WHERE ${playerCondition} AND contract IS NOT NULL AND ${MATCHES_FILTER}
     )
-    SELECT player_id AS playerId, game_id AS gameId, id AS roundId, contract, delta, created_at AS createdAt
+    SELECT player_id AS playerId, game_id AS gameId, id AS roundId, contract, delta, created_at AS createdAt,
+      iif(player_id <> taker_id AND player_id IS NOT partner_id, 'defense', 'attack') AS side
     FROM candidates
     WHERE delta = (SELECT delta FROM candidates ORDER BY delta ${deltaOrder} LIMIT 1)
     ORDER BY created_at, round_index, dealt_index LIMIT 1

@@ -37,6 +37,13 @@ export const seating = defineMessages({
     apply: 'Apply',
     confirmTitle: 'Change the table?',
     confirm: 'Confirm',
+    draftQuestion: 'You have started entering round {{roundNumber}}. When does this change apply?',
+    draftNotice:
+      'This change also applies to round {{roundNumber}}, which you have started entering.',
+    changeStarts: {
+      thisRound: 'From round {{roundNumber}}',
+      nextRound: 'After round {{roundNumber}}',
+    },
     changes: {
       joined: 'Joins the game',
       resumed: 'Is back in the game',
@@ -100,6 +107,13 @@ export const seating = defineMessages({
     apply: 'Appliquer',
     confirmTitle: 'Modifier la table ?',
     confirm: 'Confirmer',
+    draftQuestion:
+      'La donne {{roundNumber}} est en cours de saisie. Quand appliquer ce changement ?',
+    draftNotice: 'Ce changement vaut aussi pour la donne {{roundNumber}}, en cours de saisie.',
+    changeStarts: {
+      thisRound: 'Dès la donne {{roundNumber}}',
+      nextRound: 'Après la donne {{roundNumber}}',
+    },
     changes: {
       joined: 'Rejoint la partie',
       resumed: 'Revient en jeu',

@@ -47,7 +47,9 @@ export const stats = defineMessages({
     rateLabel: '{{label}}, {{rate}}, {{count}} of {{sampleSize}}',
     bestRound: 'Best round',
     worstRound: 'Worst round',
+    recordContracts: { attack: '{{contract}}', defense: '{{contract}}, defending' },
     asTaker: 'As taker',
+    averageTakerScore: 'Average score',
     takeRate: 'Rounds taken',
     averageCardPoints: 'Average card points',
     longestStreak: 'Longest run of won contracts',
@@ -65,7 +67,7 @@ export const stats = defineMessages({
     contractDistribution: 'Contracts played',
     records: 'Table records',
     bestGame: 'Best final score',
-    longestGame: 'Longest game',
+    longestGame: 'Most rounds in a game',
     locked: {
       contracts: {
         title: 'Contracts',
@@ -123,7 +125,9 @@ export const stats = defineMessages({
     rateLabel: '{{label}}, {{rate}}, {{count}} sur {{sampleSize}}',
     bestRound: 'Meilleure donne',
     worstRound: 'Pire donne',
+    recordContracts: { attack: '{{contract}}', defense: '{{contract}}, en défense' },
     asTaker: 'Comme preneur',
+    averageTakerScore: 'Score moyen',
     takeRate: 'Donnes prises',
     averageCardPoints: 'Points de cartes en moyenne',
     longestStreak: 'Contrats réussis d’affilée',
@@ -141,7 +145,7 @@ export const stats = defineMessages({
     contractDistribution: 'Contrats joués',
     records: 'Records de la table',
     bestGame: 'Meilleur score final',
-    longestGame: 'Plus longue partie',
+    longestGame: 'Record de donnes jouées',
     locked: {
       contracts: {
         title: 'Contrats',

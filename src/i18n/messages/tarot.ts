@@ -88,7 +88,7 @@ export const tarot = defineMessages({
       announcedFailed: 'Chelem annoncé et chuté',
       defense: 'Chelem de la défense',
     },
-    playerStatus: { dead: 'Mort', paused: 'En pause', removed: 'A quitté' },
+    playerStatus: { dead: 'Mort', paused: 'En pause', removed: 'Ne joue plus' },
     wonBy: 'faite de {{margin}}',
     wonExactly: 'juste faite',
     lostBy: 'chutée de {{margin}}',

@@ -37,6 +37,7 @@ export const transfer = defineMessages({
       rowModes: { deltas: 'The round’s scores', runningTotals: 'Running totals' },
       totalRow: 'Row {{rowNumber}} holds the totals, so it is not counted as a round.',
       identical: 'This game is already on this phone.',
+      csvOriginal: 'This game is on this phone from a CSV. Updating it restores its details.',
       extension_one: 'This game is already on this phone, with {{count}} round fewer.',
       extension_other: 'This game is already on this phone, with {{count}} rounds fewer.',
       different:
@@ -60,7 +61,7 @@ export const transfer = defineMessages({
       heading: 'Backup of {{date}}',
       message: 'It is added to what this phone holds.',
       newGames: 'New games',
-      extendedGames: 'Games with more rounds',
+      updatedGames: 'Games to update',
       identicalGames: 'Already on this phone',
       newPlayers: 'New players',
       settings: 'Restore the settings too',
@@ -110,10 +111,12 @@ export const transfer = defineMessages({
       rowModes: { deltas: 'Une donne', runningTotals: 'Le total cumulé' },
       totalRow: 'La ligne {{rowNumber}} contient les totaux : elle ne compte pas comme une donne.',
       identical: 'Cette partie est déjà sur ce téléphone.',
+      csvOriginal:
+        'Cette partie a déjà été importée d’un CSV. La mise à jour lui rend tous ses détails.',
       extension_one: 'Cette partie est déjà sur ce téléphone, avec {{count}} donne de moins.',
       extension_other: 'Cette partie est déjà sur ce téléphone, avec {{count}} donnes de moins.',
       different:
-        'Ce téléphone a une autre version de cette partie. Elles diffèrent à partir de la donne {{roundNumber}}.',
+        'Ce téléphone a une autre version de cette partie. Les deux diffèrent à partir de la donne {{roundNumber}}.',
       comparison: 'Totaux sur ce téléphone, puis importés',
       resolutions: {
         keepLocal: 'Garder celle du téléphone',
@@ -141,7 +144,7 @@ export const transfer = defineMessages({
       heading: 'Sauvegarde du {{date}}',
       message: 'Elle s’ajoute à ce que contient ce téléphone.',
       newGames: 'Nouvelles parties',
-      extendedGames: 'Parties avec plus de donnes',
+      updatedGames: 'Parties à compléter',
       identicalGames: 'Déjà sur ce téléphone',
       newPlayers: 'Nouveaux joueurs',
       settings: 'Restaurer aussi les réglages',

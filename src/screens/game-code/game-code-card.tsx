@@ -8,12 +8,12 @@ import { TitleBlock } from '@/components/title-block';
 import { useContentWidth } from '@/components/use-content-width';
 import type { Game } from '@/domain/game';
 import type { GetPlayer } from '@/domain/player-lookup';
-import { getActivePlayerIds } from '@/domain/seating';
 import { describeGameSize } from '@/i18n/descriptions';
 import { useFormatters } from '@/i18n/formatters';
 import { SPACING } from '@/theme/theme';
 
 const MAX_CODE_SIZE = 440;
+const MAX_AVATAR_COUNT = 10;
 /** About four modules of the smallest code that a game produces. */
 const QUIET_ZONE_RATIO = 0.07;
 
@@ -38,7 +38,7 @@ export function GameCodeCard({
       <TitleBlock title={formatGameName(game)} subtitle={describeGameSize(t, game)} />
       {hasAvatarRow && (
         <Box flexDirection="row" marginBottom="xs">
-          {getActivePlayerIds(game.seats).map((playerId) => (
+          {game.seats.slice(0, MAX_AVATAR_COUNT).map(({ playerId }) => (
             <Box key={playerId} style={{ marginHorizontal: -SPACING.xs }}>
               <Avatar player={getPlayer(playerId)} size={40} ringColor="background" />
             </Box>

@@ -6,17 +6,20 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
+import { getBalancedColumnCount } from '@/components/column-count';
 import { FeltBackground } from '@/components/felt-background';
 import { IconButton } from '@/components/icon-button';
 import { OudlerFan } from '@/components/oudler-fan';
 import { Box, getFittedNameProps, Text } from '@/components/primitives';
 import { ScoreText } from '@/components/score-text';
+import { useHasLargeText } from '@/components/use-has-large-text';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
 import { useFormatters } from '@/i18n/formatters';
 
 import type { GameItemProps } from './game-row';
 
 const MAX_COLUMN_COUNT = 5;
+const LARGE_TEXT_MAX_COLUMN_COUNT = 4;
 
 export function CurrentGameCard({ game, onOpenMenu }: GameItemProps): ReactElement {
   const { t } = useTranslation();
@@ -25,8 +28,11 @@ export function CurrentGameCard({ game, onOpenMenu }: GameItemProps): ReactEleme
   const name = formatGameName(game);
   const time = formatDate(game.createdAt, 'time');
   const status = `${t('common.gameStatus.inProgress')} · ${t('common.roundCount', { count: game.roundCount })}`;
-  const rowCount = Math.ceil(game.players.length / MAX_COLUMN_COUNT);
-  const columnCount = Math.ceil(game.players.length / rowCount);
+  const hasLargeText = useHasLargeText();
+  const columnCount = getBalancedColumnCount(
+    game.players.length,
+    hasLargeText ? LARGE_TEXT_MAX_COLUMN_COUNT : MAX_COLUMN_COUNT,
+  );
   return (
     <Box
       role="group"
@@ -56,7 +62,7 @@ export function CurrentGameCard({ game, onOpenMenu }: GameItemProps): ReactEleme
             {game.title === null ? time : `${formatDate(game.createdAt, 'fullDate')} · ${time}`}
           </Text>
         </Box>
-        <OudlerFan width={96} />
+        {!hasLargeText && <OudlerFan width={96} />}
       </Box>
       <Box flexDirection="row" flexWrap="wrap" justifyContent="center" rowGap="m">
         {sortBy(game.players, [({ total }): number => -total]).map((player) => (

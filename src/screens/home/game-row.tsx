@@ -9,6 +9,7 @@ import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { Box, Text } from '@/components/primitives';
 import { Touchable } from '@/components/touchable';
+import { useHasLargeText } from '@/components/use-has-large-text';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
 import { formatScore, joinNames, useFormatters } from '@/i18n/formatters';
 import type { GameOverview } from '@/state/game-list';
@@ -23,6 +24,7 @@ export function GameRow({ game, onOpenMenu }: GameItemProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatGameName } = useFormatters();
   const { navigateToRoute } = useScreenNavigation();
+  const maxLineCount = useHasLargeText() ? undefined : 2;
   const isFinished = game.status === 'finished';
   const leaders = game.players.filter(({ isLeader }) => isLeader);
   const leaderTotal = leaders[0] && formatScore(leaders[0].total);
@@ -54,18 +56,18 @@ export function GameRow({ game, onOpenMenu }: GameItemProps): ReactElement {
         </Box>
         <Box flex={1} gap="xxs">
           {game.title !== null && (
-            <Text variant="score" fontSize={17} numberOfLines={2}>
+            <Text variant="score" fontSize={17} maxFontSizeMultiplier={1.5}>
               {game.title}
             </Text>
           )}
           {leaderTotal ? (
             <Box flexDirection="row" alignItems="center" gap="optionGap">
               <Icon icon={Crown} color="highlightText" size={15} />
-              <Text variant="bodyStrong" fontSize={15} numberOfLines={2} style={styles.leaderNames}>
-                {joinNames(leaders)}
-              </Text>
-              <Text variant="bodyStrong" fontSize={15} color="positive">
-                {leaderTotal}
+              <Text variant="bodyStrong" fontSize={15} style={styles.leaderNames}>
+                {joinNames(leaders)}{' '}
+                <Text variant="bodyStrong" fontSize={15} color="positive">
+                  {leaderTotal}
+                </Text>
               </Text>
             </Box>
           ) : (
@@ -73,7 +75,7 @@ export function GameRow({ game, onOpenMenu }: GameItemProps): ReactElement {
               {t('home.noLeader')}
             </Text>
           )}
-          <Text variant="caption" numberOfLines={2}>
+          <Text variant="caption" numberOfLines={maxLineCount}>
             {joinNames(game.players)}
           </Text>
           <Text

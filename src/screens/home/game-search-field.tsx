@@ -19,7 +19,7 @@ export function GameSearchField(): ReactElement {
     <Box justifyContent="center">
       <Input
         label={t('home.search')}
-        placeholder={t('home.search')}
+        placeholder={t('home.searchPlaceholder')}
         value={searchText}
         returnKeyType="search"
         onChangeText={setSearchText}

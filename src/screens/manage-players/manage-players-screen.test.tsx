@@ -95,6 +95,15 @@ describe('seat changes', () => {
     expect(getHeaderLabels().slice(2)).toEqual(['Inès, −50', 'Léo, −50']);
   });
 
+  test('pausing and resuming the dealer stages no change', async () => {
+    await renderManagePlayers();
+    await pressButton('Pause Hugo');
+
+    await pressButton('Bring Hugo back');
+
+    expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
+  });
+
   test('one confirmation lists every change, the next dealer and the dead player', async () => {
     await renderManagePlayers(buildGame({ playerCount: 6 }));
     await pressButton('Pause Camille');

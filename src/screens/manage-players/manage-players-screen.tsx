@@ -10,6 +10,7 @@ import { ScreenHeader } from '@/components/screen-header';
 import { useToast } from '@/components/toast';
 import { useDiscardGuard } from '@/components/use-discard-guard';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
+import type { RoundDraft } from '@/domain/round-draft';
 import { updateGameAtom } from '@/state/game-actions';
 
 import { type GameProps, GameRoute } from '../shared/game-route';
@@ -26,9 +27,9 @@ function ManagePlayers({ game }: GameProps): ReactElement {
   const { discardSheet, goBackAfterSave } = useDiscardGuard(hasChanges);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const saveChanges = (): void =>
+  const saveChanges = (draft: RoundDraft | undefined): void =>
     handleResult(
-      updateGame(stagedGame, { undoableAction: { kind: 'seatsChanged' } }),
+      updateGame(stagedGame, { draft, undoableAction: { kind: 'seatsChanged' } }),
       goBackAfterSave,
     );
 
@@ -48,7 +49,7 @@ function ManagePlayers({ game }: GameProps): ReactElement {
         <SeatChangesSheet
           game={game}
           stagedGame={stagedGame}
-          onConfirm={() => runIfFocused(saveChanges)}
+          onConfirm={(draft) => runIfFocused(() => saveChanges(draft))}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -1,43 +1,61 @@
-import { unionBy } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+import { useAtomValue } from 'jotai';
 import Layers from 'lucide-react-native/icons/layers';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '@/components/avatar';
+import { Banner } from '@/components/banner';
 import { RowGroup } from '@/components/card';
+import { ChoiceList } from '@/components/choice-list';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
 import { type Game, getNextLineup } from '@/domain/game';
-import type { PlayerId } from '@/domain/player';
-import { getActivePlayerIds, type SeatState } from '@/domain/seating';
+import { preserveDraftLineup } from '@/domain/game-draft';
+import type { RoundDraft } from '@/domain/round-draft';
+import { countPlayedRounds } from '@/domain/round-numbering';
+import { getActivePlayerIds, getNextDealerId } from '@/domain/seating';
 import { describeDeadPlayers } from '@/i18n/descriptions';
 import { joinNames } from '@/i18n/formatters';
+import { getDraftAtom, getHasDraftAtom } from '@/state/drafts';
 
 import { usePlayerLookup } from '../shared/use-player-lookup';
+import { SeatChangeList } from './seat-change-list';
+
+const CHANGE_STARTS = ['thisRound', 'nextRound'] as const;
+
+function LineupSection({ game, roundNumber }: { game: Game; roundNumber: number }): ReactElement {
+  const { t } = useTranslation();
+  const getPlayer = usePlayerLookup(game.seats);
+  const lineup = getNextLineup(game);
+  return (
+    <Section title={t('common.roundNumber', { roundNumber })}>
+      <RowGroup>
+        <ListRow
+          icon={Layers}
+          title={t('tarot.dealerDeals', { name: getPlayer(lineup.dealerPlayerId).name })}
+          subtitle={describeDeadPlayers(t, lineup.deadPlayerIds, getPlayer) ?? undefined}
+        />
+        <ListRow
+          icon={ListOrdered}
+          title={t('seating.dealingOrder')}
+          subtitle={joinNames(getActivePlayerIds(game.seats).map(getPlayer))}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
 
 interface SeatChangesSheetProps {
   game: Game;
   stagedGame: Game;
-  onConfirm: () => void;
+  /** `draft` replaces the stored draft, unless it is `undefined`. */
+  onConfirm: (draft: RoundDraft | undefined) => void;
   onClose: () => void;
 }
 
-function getSeatState(game: Game, playerId: PlayerId): SeatState {
-  return game.seats.find((seat) => seat.playerId === playerId)?.state ?? 'removed';
-}
-
-function getChangeKind(
-  oldState: SeatState,
-  newState: SeatState,
-): 'joined' | 'resumed' | 'paused' | 'removed' {
-  if (newState !== 'active') {
-    return newState;
-  }
-  return oldState === 'paused' ? 'resumed' : 'joined';
-}
-
+/** A half-entered round may have been played before or after the change, so the sheet asks. */
 export function SeatChangesSheet({
   game,
   stagedGame,
@@ -45,49 +63,51 @@ export function SeatChangesSheet({
   onClose,
 }: SeatChangesSheetProps): ReactElement {
   const { t } = useTranslation();
-  const allSeats = unionBy(stagedGame.seats, game.seats, (seat) => seat.playerId);
-  const getPlayer = usePlayerLookup(allSeats);
-  const lineup = getNextLineup(stagedGame);
-  const changes = allSeats
-    .map(({ playerId }) => ({
-      player: getPlayer(playerId),
-      oldState: getSeatState(game, playerId),
-      newState: getSeatState(stagedGame, playerId),
-    }))
-    .filter(({ oldState, newState }) => oldState !== newState);
+  const draft = useAtomValue(getDraftAtom(game.id));
+  const hasDraft = useAtomValue(getHasDraftAtom(game.id));
+  const [changeStart, setChangeStart] = useState<(typeof CHANGE_STARTS)[number]>();
+  const roundNumber = countPlayedRounds(game.rounds) + 1;
+
+  const affectsDraft = hasDraft && !isEqual(getNextLineup(game), getNextLineup(stagedGame));
+  const preservedDraft =
+    affectsDraft && draft ? preserveDraftLineup(draft, game, stagedGame) : null;
+  const newDraft = preservedDraft && changeStart === 'nextRound' ? preservedDraft : undefined;
+  const draftDealerId = newDraft?.lineupCorrection?.corrected.dealerPlayerId;
+
   return (
     <ConfirmSheet
       title={t('seating.confirmTitle')}
       confirmLabel={t('seating.confirm')}
-      onConfirm={onConfirm}
+      isConfirmDisabled={preservedDraft !== null && changeStart === undefined}
+      onConfirm={() => onConfirm(newDraft)}
       onClose={onClose}
     >
-      {changes.length > 0 && (
-        <RowGroup>
-          {changes.map(({ player, oldState, newState }) => (
-            <ListRow
-              key={player.id}
-              title={player.name}
-              leading={<Avatar player={player} />}
-              value={t(`seating.changes.${getChangeKind(oldState, newState)}`)}
-            />
-          ))}
-        </RowGroup>
+      {affectsDraft && (
+        <Banner
+          message={t(preservedDraft ? 'seating.draftQuestion' : 'seating.draftNotice', {
+            roundNumber,
+          })}
+        />
       )}
-      <Section title={t('common.roundNumber', { roundNumber: game.rounds.length + 1 })}>
-        <RowGroup>
-          <ListRow
-            icon={Layers}
-            title={t('tarot.dealerDeals', { name: getPlayer(lineup.dealerPlayerId).name })}
-            subtitle={describeDeadPlayers(t, lineup.deadPlayerIds, getPlayer) ?? undefined}
-          />
-          <ListRow
-            icon={ListOrdered}
-            title={t('seating.dealingOrder')}
-            subtitle={joinNames(getActivePlayerIds(stagedGame.seats).map(getPlayer))}
-          />
-        </RowGroup>
-      </Section>
+      {preservedDraft && (
+        <ChoiceList
+          choices={CHANGE_STARTS.map((value) => ({
+            value,
+            title: t(`seating.changeStarts.${value}`, { roundNumber }),
+          }))}
+          value={changeStart}
+          onChange={setChangeStart}
+        />
+      )}
+      <SeatChangeList game={game} stagedGame={stagedGame} />
+      {draftDealerId ? (
+        <LineupSection
+          game={{ ...stagedGame, dealerPlayerId: getNextDealerId(stagedGame.seats, draftDealerId) }}
+          roundNumber={roundNumber + 1}
+        />
+      ) : (
+        <LineupSection game={stagedGame} roundNumber={roundNumber} />
+      )}
     </ConfirmSheet>
   );
 }

@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { useState } from 'react';
 
 import type { Game } from '@/domain/game';
-import type { SeatError } from '@/domain/game-seats';
+import { type SeatError, setDealer } from '@/domain/game-seats';
 import { getResultError, type Result } from '@/domain/result';
 
 export type StageTransition = (transition: Result<Game, SeatError>) => void;
@@ -20,6 +20,18 @@ export function useStagedGame(game: Game): StagedGame {
   const [changedGame, setChangedGame] = useState<Game | null>(null);
   const [error, setError] = useState<SeatError | null>(null);
   const stagedGame = changedGame ?? game;
+  // Pausing the dealer passes the deal on. Resuming them before the confirmation gives it back.
+  const [chosenDealerId, setChosenDealerId] = useState(game.dealerPlayerId);
+
+  const stageGame = (newGame: Game): void => {
+    const isDealerChoice = newGame.seats === stagedGame.seats;
+    const dealerId = isDealerChoice ? newGame.dealerPlayerId : chosenDealerId;
+    const dealerChange = setDealer(newGame, dealerId);
+    const nextGame = dealerChange.ok ? dealerChange.value : newGame;
+    setChosenDealerId(dealerId);
+    setChangedGame(isEqual(nextGame, game) ? null : nextGame);
+  };
+
   return {
     stagedGame,
     hasChanges: changedGame !== null,
@@ -27,9 +39,7 @@ export function useStagedGame(game: Game): StagedGame {
     stageTransition: (transition) => {
       setError(getResultError(transition));
       if (transition.ok) {
-        const { seats, dealerPlayerId } = transition.value;
-        const isUnchanged = isEqual(seats, game.seats) && dealerPlayerId === game.dealerPlayerId;
-        setChangedGame(isUnchanged ? null : transition.value);
+        stageGame(transition.value);
       }
     },
   };

@@ -80,7 +80,7 @@ export function NewGameScreen(): ReactElement {
                 justifyContent="space-between"
                 paddingLeft="xs"
               >
-                <Text role="heading" variant="sectionLabel">
+                <Text role="heading" variant="sectionLabel" paddingVertical="s">
                   {t('seating.dealingOrder')}
                 </Text>
                 <Button

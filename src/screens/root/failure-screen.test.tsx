@@ -1,6 +1,6 @@
 import { buildDefaultRounds, buildGame } from '@test/builders';
 import { renderApp } from '@test/render-app';
-import { getDisplayedTotals } from '@test/screen-queries';
+import { getControl, getDisplayedTotals } from '@test/screen-queries';
 import { createTestDatabase } from '@test/test-database';
 import { getLastSharedFile } from '@test/test-services';
 import { pressButton } from '@test/user-actions';
@@ -106,6 +106,6 @@ describe('render error', () => {
 
     await pressButton('Try again');
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(getControl('tab', 'Home')).toBeSelected();
   });
 });

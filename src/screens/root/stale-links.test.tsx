@@ -1,5 +1,6 @@
 import { buildGame } from '@test/builders';
 import { renderApp } from '@test/render-app';
+import { getControl } from '@test/screen-queries';
 import { pressButton } from '@test/user-actions';
 import { screen } from '@testing-library/react-native';
 
@@ -27,5 +28,5 @@ test('Back to Home opens Home from a deleted game', async () => {
 
   await pressButton('Back to Home');
 
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(getControl('tab', 'Home')).toBeSelected();
 });

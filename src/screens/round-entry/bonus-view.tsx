@@ -50,7 +50,7 @@ export function BonusView({
   return (
     <>
       <ScreenHeader
-        title={t('roundEntry.bonusesTitle', { roundNumber: entry.roundIndex + 1 })}
+        title={t('roundEntry.bonusesTitle', { roundNumber: entry.roundNumber })}
         onNavigate={onClose}
       >
         {!showsRareBonuses && (

@@ -4,7 +4,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/banner';
-import { getCurrentRules, getNextLineup, getRoundRules } from '@/domain/game';
+import { getCurrentRules, getRoundRules } from '@/domain/game';
+import { createDraftContext } from '@/domain/game-draft';
 import { getInsertionLineup } from '@/domain/game-rounds';
 import { createPointsInput } from '@/domain/points-input';
 import {
@@ -36,11 +37,7 @@ export function NextRoundForm({ entry }: { entry: RoundEntry }): ReactElement {
   return (
     <RoundForm
       entry={entry}
-      context={{
-        defaultLineup: getNextLineup(game),
-        rules: getCurrentRules(game),
-        recordedContract: null,
-      }}
+      context={createDraftContext(game)}
       rawDraft={storedDraft ?? createEmptyDraft(pointsMode)}
       onUpdateRawDraft={(getNextDraft) => updateDraft(game.id, getNextDraft)}
       hasUnsavedChanges={false}
@@ -56,11 +53,7 @@ export function InsertedRoundForm({ entry }: { entry: RoundEntry }): ReactElemen
   return (
     <RoundForm
       entry={entry}
-      context={{
-        defaultLineup: getInsertionLineup(game, roundIndex),
-        rules: getCurrentRules(game),
-        recordedContract: null,
-      }}
+      context={createDraftContext(game, getInsertionLineup(game, roundIndex))}
       rawDraft={draft}
       onUpdateRawDraft={setDraft}
       hasUnsavedChanges={!isDraftEmpty(draft)}
@@ -92,7 +85,7 @@ export function EditedRoundForm({ entry, round }: EditedRoundFormProps): ReactEl
   return (
     <RoundForm
       entry={entry}
-      context={{ defaultLineup: getLineup(round), rules, recordedContract: initialDraft.contract }}
+      context={createDraftContext(entry.game, getLineup(round), initialDraft.contract)}
       rawDraft={draft}
       onUpdateRawDraft={setDraft}
       hasUnsavedChanges={!isEqual(draft, initialDraft)}

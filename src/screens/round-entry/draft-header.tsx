@@ -7,6 +7,7 @@ import { playSelectionHaptic } from '@/components/haptics';
 import { Box, FITTED_TEXT_PROPS, Text } from '@/components/primitives';
 import { ScreenHeader } from '@/components/screen-header';
 import { Touchable } from '@/components/touchable';
+import { useHasLargeText } from '@/components/use-has-large-text';
 import type { Lineup, RoundId } from '@/domain/round';
 import { describeLineup } from '@/i18n/descriptions';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/theme';
@@ -34,9 +35,11 @@ export function DraftHeader({
 }: DraftHeaderProps): ReactElement {
   const { t } = useTranslation();
   const [isCorrectingLineup, setIsCorrectingLineup] = useState(false);
-  const title = t('common.roundNumber', { roundNumber: entry.roundIndex + 1 });
+  const title = t('common.roundNumber', { roundNumber: entry.roundNumber });
   const lineupText = describeLineup(t, lineup, entry.getPlayer);
-  const needsShortLabel = lineup.deadPlayerIds.length > 0 || entry.target.mode === 'edit';
+  const hasLargeText = useHasLargeText();
+  const needsShortLabel =
+    hasLargeText || lineup.deadPlayerIds.length > 0 || entry.target.mode === 'edit';
 
   const togglePassed = (): void => {
     playSelectionHaptic();
@@ -59,7 +62,7 @@ export function DraftHeader({
           <Text
             color="accent"
             fontSize={12}
-            numberOfLines={2}
+            numberOfLines={hasLargeText ? 3 : 2}
             maxFontSizeMultiplier={1.4}
           >{`${lineupText}\u00A0›`}</Text>
         </Touchable>
@@ -78,6 +81,7 @@ export function DraftHeader({
         <LineupSheet
           entry={entry}
           initialLineup={lineup}
+          movesDeal={entry.target.mode === 'append'}
           onChange={(corrected) =>
             onUpdateDraft((draft) => ({
               ...draft,

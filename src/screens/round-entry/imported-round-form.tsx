@@ -52,7 +52,7 @@ export function ImportedRoundForm({ entry, round }: ImportedRoundFormProps): Rea
   return (
     <Screen variant="modal">
       <ScreenHeader
-        title={t('common.roundNumber', { roundNumber: entry.roundIndex + 1 })}
+        title={t('common.roundNumber', { roundNumber: entry.roundNumber })}
         navigationKind="close"
       >
         <RoundMenuButton entry={entry} onDeleteRound={submission.deleteRound} />

@@ -20,6 +20,8 @@ import type { RoundEntry } from './round-entry';
 interface LineupSheetProps {
   entry: RoundEntry;
   initialLineup: Lineup;
+  /** The round after this one is dealt by the player who follows the chosen dealer. */
+  movesDeal?: boolean;
   onChange: (lineup: Lineup) => void;
   onClose: () => void;
 }
@@ -27,6 +29,7 @@ interface LineupSheetProps {
 export function LineupSheet({
   entry,
   initialLineup,
+  movesDeal,
   onChange,
   onClose,
 }: LineupSheetProps): ReactElement {
@@ -101,7 +104,7 @@ export function LineupSheet({
         />
         {isValid ? (
           <Text variant="caption" fontSize={12} paddingLeft="xs">
-            {t('roundEntry.lineup.hint')}
+            {t(movesDeal ? 'roundEntry.lineup.rotationHint' : 'roundEntry.lineup.hint')}
           </Text>
         ) : (
           <FieldError message={t('errors.invalidDealtPlayerCount')} />

@@ -5,7 +5,12 @@ import { FieldError } from '@/components/field-error';
 import { Keypad } from '@/components/keypad';
 import { Box } from '@/components/primitives';
 import { applyKeypadKey, type KeypadKey } from '@/domain/keypad-value';
-import { createPointsInput, type PointsInput, resolveTakerPoints } from '@/domain/points-input';
+import {
+  countAttackOudlers,
+  createPointsInput,
+  type PointsInput,
+  resolveTakerPoints,
+} from '@/domain/points-input';
 import { getDraftThreshold, type RoundDraft, setDraftPoints } from '@/domain/round-draft';
 import type { RuleSet } from '@/domain/rule-set';
 import type { PointsMode } from '@/domain/settings';
@@ -70,7 +75,11 @@ export function PointsStep({
             {points.mode === 'margin' ? (
               <MarginFields {...fieldProps} input={points} />
             ) : (
-              <SideFields {...fieldProps} input={points} oudlers={oudlers} />
+              <SideFields
+                {...fieldProps}
+                input={points}
+                oudlers={points.mode === 'cards' ? countAttackOudlers(points) : oudlers}
+              />
             )}
           </Box>
           <PointsModeSwitch mode={points.mode} onChange={changeMode} />

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import { findRound } from '@/domain/game-rounds';
 import type { RoundId } from '@/domain/round';
+import { getRoundNumber } from '@/domain/round-numbering';
+import type { RoundTarget } from '@/state/round-actions';
 
 import { type GameProps, GameRoute } from '../shared/game-route';
 import { NotFoundScreen } from '../shared/not-found-screen';
@@ -18,14 +20,16 @@ function RoundEntryContent({ game }: GameProps): ReactElement {
     roundId?: RoundId;
   }>();
   const getPlayer = usePlayerLookup(game.seats);
+  const createEntry = (target: RoundTarget, roundIndex: number): RoundEntry => ({
+    game,
+    getPlayer,
+    target,
+    roundIndex,
+    roundNumber: getRoundNumber(game.rounds, roundIndex),
+  });
 
   if (mode !== 'edit' && mode !== 'insert') {
-    const entry: RoundEntry = {
-      game,
-      getPlayer,
-      roundIndex: game.rounds.length,
-      target: { mode: 'append' },
-    };
+    const entry = createEntry({ mode: 'append' }, game.rounds.length);
     return mode === 'penalty' ? (
       <PenaltyForm entry={entry} round={null} />
     ) : (
@@ -38,7 +42,7 @@ function RoundEntryContent({ game }: GameProps): ReactElement {
     return <NotFoundScreen reason="missingRound" />;
   }
   const { round, roundIndex } = match;
-  const entry: RoundEntry = { game, getPlayer, roundIndex, target: { mode, roundId } };
+  const entry = createEntry({ mode, roundId }, roundIndex);
   if (mode === 'insert') {
     return <InsertedRoundForm entry={entry} />;
   }

@@ -9,6 +9,7 @@ export interface RoundEntry {
   target: RoundTarget;
   /** The round's index once it is saved. */
   roundIndex: number;
+  roundNumber: number;
   getPlayer: GetPlayer;
 }
 

@@ -1,7 +1,7 @@
 import { buildGame } from '@test/builders';
 import { relaunchApp, renderScoreboard } from '@test/render-app';
 import { getPreviewLabels } from '@test/round-entry-queries';
-import { getDisplayedTotals } from '@test/screen-queries';
+import { getCheckedOptionLabels, getControl, getDisplayedTotals } from '@test/screen-queries';
 import {
   fillRound,
   pressButton,
@@ -58,7 +58,7 @@ describe('steps', () => {
     await pressButton('New round');
 
     // The only checked control is the empty points field that receives the keypad's input.
-    expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Attack');
+    expect(getCheckedOptionLabels()).toEqual(['Attack']);
   });
 
   test.each([
@@ -105,7 +105,7 @@ describe('card points', () => {
     await pressControl('radio', 'Defence, 1 oudler');
     await typeOnKeypad(30.5);
 
-    expect(screen.getByRole('radio', { name: 'Attack, 2 oudlers, 60.5' })).toBeVisible();
+    expect(getControl('radio', 'Attack, 2 oudlers, 60.5')).toBeVisible();
   });
 
   test('91.5 points show a field error and disable Save', async () => {
@@ -131,7 +131,7 @@ describe('card points', () => {
 
     await pressButton(/^Donne 1, Garde chutée de 1, /);
 
-    expect(screen.getByRole('radio', { name: 'Attaque, 2 bouts, 40,5' })).toBeVisible();
+    expect(getControl('radio', 'Attaque, 2 bouts, 40,5')).toBeVisible();
   });
 
   test('the preview equals the saved score with 53.5 points and a partner', async () => {
@@ -196,7 +196,7 @@ describe('card counter', () => {
       await pressButton(`${rank}, add 1`);
     }
 
-    expect(screen.getByRole('radio', { name: 'Attack, 2 oudlers, 74' })).toBeVisible();
+    expect(getControl('radio', 'Attack, 2 oudlers, 74')).toBeVisible();
   });
 
   test('adding 60 other cards counts the 59 of the deck', async () => {
@@ -204,7 +204,7 @@ describe('card counter', () => {
       await pressButton('Other cards, add 10');
     }
 
-    expect(screen.getByRole('radio', { name: 'Attack, 0 oudlers, 29.5' })).toBeVisible();
+    expect(getControl('radio', 'Attack, 0 oudlers, 29.5')).toBeVisible();
   });
 });
 
@@ -215,7 +215,7 @@ describe('mode switch', () => {
 
     await selectPointsMode('Margin');
 
-    expect(screen.getByRole('radio', { name: 'Lost by, 38 points, 3' })).toBeChecked();
+    expect(getCheckedOptionLabels()).toContain('Lost by, 38 points, 3');
   });
 
   test('the mode is kept for the next round after a relaunch', async () => {

@@ -4,14 +4,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components/confirm-sheet';
 import { IconButton } from '@/components/icon-button';
 import { MenuSheet } from '@/components/menu-sheet';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
-import { getRoundRules } from '@/domain/game';
 import type { RoundId } from '@/domain/round';
-import { describeRound } from '@/i18n/descriptions';
+import { getRoundTitle } from '@/i18n/descriptions';
 
+import { DeleteRoundSheet } from './delete-round-sheet';
 import type { RoundEntry } from './round-entry';
 
 interface RoundMenuButtonProps {
@@ -27,12 +26,11 @@ export function RoundMenuButton({
   const { t } = useTranslation();
   const { replaceRoute } = useScreenNavigation();
   const [openSheet, setOpenSheet] = useState<'menu' | 'deletion' | null>(null);
-  const { game, target, roundIndex, getPlayer } = entry;
+  const { game, target, roundIndex, roundNumber } = entry;
   const round = game.rounds[roundIndex];
   if (target.mode !== 'edit' || !round) {
     return null;
   }
-  const roundNumber = roundIndex + 1;
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <>
@@ -43,7 +41,7 @@ export function RoundMenuButton({
       />
       {openSheet === 'menu' && (
         <MenuSheet
-          title={t('common.roundNumber', { roundNumber })}
+          title={getRoundTitle(t, round, roundNumber)}
           onClose={closeSheet}
           items={[
             {
@@ -52,7 +50,9 @@ export function RoundMenuButton({
               onPress: () => replaceRoute(`/game/${game.id}/round?mode=insert&roundId=${round.id}`),
             },
             {
-              title: t('roundEntry.deleteRound'),
+              title: t(
+                round.kind === 'penalty' ? 'roundEntry.penalty.delete' : 'roundEntry.deleteRound',
+              ),
               icon: Trash,
               isDestructive: true,
               opensSheet: true,
@@ -62,11 +62,9 @@ export function RoundMenuButton({
         />
       )}
       {openSheet === 'deletion' && (
-        <ConfirmSheet
-          title={t('roundEntry.deleteTitle', { roundNumber })}
-          message={`${describeRound(t, round, getRoundRules(game, round), getPlayer)}.`}
-          confirmLabel={t('common.delete')}
-          isDestructive
+        <DeleteRoundSheet
+          entry={entry}
+          round={round}
           onConfirm={() => {
             closeSheet();
             onDeleteRound(round.id);

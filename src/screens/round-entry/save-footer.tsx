@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +9,7 @@ import { Footer } from '@/components/footer';
 import { Box, FITTED_TEXT_PROPS, getFittedNameProps, Text } from '@/components/primitives';
 import { ScoreText } from '@/components/score-text';
 import { useContentWidth } from '@/components/use-content-width';
+import { useHasLargeText } from '@/components/use-has-large-text';
 import { useAnnouncement } from '@/components/use-screen-reader';
 import type { Player } from '@/domain/player';
 import type { Result } from '@/domain/result';
@@ -28,10 +30,11 @@ export interface RoundPreview {
 
 function DeltaColumns({ players, deltas }: { players: Player[]; deltas: Deltas }): ReactElement {
   const columnWidth = (useContentWidth() - 2 * SPACING.l) / players.length;
-  const fontSize = fitFontSize([0, ...Object.values(deltas)].map(formatScore), columnWidth, {
-    min: 8,
-    max: 19,
-  });
+  const fontSize = fitFontSize(
+    [0, ...Object.values(deltas)].map(formatScore),
+    columnWidth - SPACING.xs,
+    { min: 8, max: useHasLargeText() ? 26 : 19 },
+  );
   return (
     <Box flexDirection="row">
       {players.map(({ id, name }) => {
@@ -55,7 +58,7 @@ function DeltaColumns({ players, deltas }: { players: Player[]; deltas: Deltas }
                 {NO_VALUE}
               </Text>
             ) : (
-              <ScoreText score={delta} fontSize={fontSize} />
+              <ScoreText score={delta} fontSize={fontSize} allowFontScaling={false} />
             )}
           </Box>
         );
@@ -89,7 +92,7 @@ export function SaveFooter({
   }: Partial<RoundPreview> = preview.ok
     ? preview.value
     : { summary: getErrorMessage(t, preview.error) };
-  useAnnouncement(round ? [summary, hint].join(' ') : null);
+  useAnnouncement(round ? compact([summary, hint]).join('. ') : null);
   return (
     <Footer variant="raised">
       <Box>

@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
     minHeight: 54,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: 2,
     paddingHorizontal: 11,
     borderWidth: 1,
     borderRadius: 14,

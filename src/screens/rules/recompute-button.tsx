@@ -29,6 +29,7 @@ export function RecomputeButton({ game, onSaveResult }: RecomputeButtonProps): R
       <Button
         label={t('rules.recompute')}
         variant="secondary"
+        flexGrow={1}
         onPress={() => setRecomputedGame(recomputeRounds(game))}
       />
       {recomputedGame && (

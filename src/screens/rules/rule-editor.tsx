@@ -5,7 +5,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/banner';
-import { Button } from '@/components/button';
+import { Button, ButtonGroup } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { Footer } from '@/components/footer';
 import { FormContent } from '@/components/form-content';
@@ -85,7 +85,7 @@ export function RuleEditor({
             ) : (
               <Banner message={t('rules.invalidValues')} />
             )}
-            <Box flexDirection="row" gap="s">
+            <ButtonGroup>
               {isValid && renderSecondaryAction?.(rules, handleSaveResult)}
               <Button
                 label={t('common.save')}
@@ -93,7 +93,7 @@ export function RuleEditor({
                 isDisabled={!isValid}
                 onPress={() => handleSaveResult(onSave(rules))}
               />
-            </Box>
+            </ButtonGroup>
           </Footer>
         }
       >

@@ -6,7 +6,8 @@ import { Box, Text } from '@/components/primitives';
 import { type Game, getCurrentRules, getNextLineup } from '@/domain/game';
 import type { GetPlayer } from '@/domain/player-lookup';
 import { calculatePousseMultiplier } from '@/domain/pousse';
-import { describeDeadPlayers } from '@/i18n/descriptions';
+import { countPlayedRounds } from '@/domain/round-numbering';
+import { describeDeadPlayers, describeRoundCount } from '@/i18n/descriptions';
 import { MIN_TOUCH_SIZE } from '@/theme/theme';
 
 import { UndoSnackbar, useRecentUndoSnapshot } from '../shared/undo-snackbar';
@@ -47,12 +48,12 @@ export function NextRoundStatus({
     <Box accessible minHeight={MIN_TOUCH_SIZE} justifyContent="center">
       {isFinished ? (
         <Text {...textProps}>
-          {t('scoreboard.finished')} · {t('common.roundCount', { count: game.rounds.length })}
+          {t('scoreboard.finished')} · {describeRoundCount(t, game)}
         </Text>
       ) : (
         <>
           <Text {...textProps}>
-            {t('common.roundNumber', { roundNumber: game.rounds.length + 1 })} ·{' '}
+            {t('common.roundNumber', { roundNumber: countPlayedRounds(game.rounds) + 1 })} ·{' '}
             <Text variant="sectionLabel" color="text">
               {dealerText}
             </Text>

@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/avatar';
+import { estimateTextWidth } from '@/components/font-fitting';
 import { playSelectionHaptic } from '@/components/haptics';
 import { getFittedNameProps, Text } from '@/components/primitives';
 import { Touchable } from '@/components/touchable';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
 import type { GameId } from '@/domain/game';
-import type { PlayerWithInitials } from '@/domain/player-initials';
+import { type PlayerWithInitials, shortenCompoundName } from '@/domain/player-initials';
 import type { PlayerStatus } from '@/domain/seating';
 import { formatScore } from '@/i18n/formatters';
 import { selectDraftTakerAtom } from '@/state/drafts';
@@ -56,6 +57,11 @@ export function PlayerHeader({
     status !== 'active' && t(`tarot.playerStatus.${status}`),
   ]).join(', ');
 
+  const visibleName =
+    estimateTextWidth(player.name, nameFontSize) > layout.columnWidth
+      ? shortenCompoundName(player.name)
+      : player.name;
+
   const handlePress = (): void => {
     playSelectionHaptic();
     if (canTake) {
@@ -86,10 +92,10 @@ export function PlayerHeader({
         fontSize={nameFontSize}
         marginTop="xs"
         textDecorationLine={status === 'removed' ? 'line-through' : 'none'}
-        {...getFittedNameProps(player.name)}
+        {...getFittedNameProps(visibleName)}
         allowFontScaling={false}
       >
-        {player.name}
+        {visibleName}
       </Text>
       <RollingTotal
         total={total}

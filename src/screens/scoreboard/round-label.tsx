@@ -46,16 +46,28 @@ interface RoundLabelProps {
   round: Round;
   roundNumber: number;
   rules: RuleSet;
+  hasBonus: boolean;
   layout: ScoreboardLayout;
 }
 
-export function RoundLabel({ round, roundNumber, rules, layout }: RoundLabelProps): ReactElement {
+export function RoundLabel({
+  round,
+  roundNumber,
+  rules,
+  hasBonus,
+  layout,
+}: RoundLabelProps): ReactElement {
   const { t } = useTranslation();
   const { labelStyle, labelWidth, textScale } = layout;
   const { title, abbreviation, tone, margin } = getLabelContent(t, round, rules);
   const { background, foreground } = TONE_COLORS[tone];
   const isStacked = labelStyle === 'stacked';
   const textProps = { allowFontScaling: false, numberOfLines: 1 };
+  const bonusMark = hasBonus && (
+    <Text color="highlightText" fontSize={9 * textScale} allowFontScaling={false}>
+      ★
+    </Text>
+  );
   return (
     <Box width={labelWidth} flexDirection={isStacked ? 'column' : 'row'} alignItems="center">
       <Box
@@ -63,9 +75,10 @@ export function RoundLabel({ round, roundNumber, rules, layout }: RoundLabelProp
         flexDirection={isStacked ? 'row' : 'column'}
         alignItems="center"
         justifyContent="center"
+        columnGap="xxs"
       >
         <Text variant="small" fontSize={(roundNumber < 1000 ? 11 : 9) * textScale} {...textProps}>
-          {roundNumber}
+          {round.kind !== 'penalty' && roundNumber}
         </Text>
         {round.pousseMultiplier > 1 && (
           <Text
@@ -81,7 +94,7 @@ export function RoundLabel({ round, roundNumber, rules, layout }: RoundLabelProp
       {labelStyle === 'full' ? (
         <Box flex={1}>
           <Text variant="label" fontSize={12.5 * textScale} {...textProps}>
-            {title}
+            {title} {bonusMark}
           </Text>
           {margin !== undefined && (
             <Text variant="small" color={foreground} fontSize={11 * textScale} {...textProps}>
@@ -101,6 +114,11 @@ export function RoundLabel({ round, roundNumber, rules, layout }: RoundLabelProp
           <Text variant="smallStrong" color={foreground} fontSize={11 * textScale} {...textProps}>
             {abbreviation}
           </Text>
+          {hasBonus && (
+            <Box position="absolute" top={-4 * textScale} right={-3 * textScale}>
+              {bonusMark}
+            </Box>
+          )}
         </Box>
       )}
     </Box>

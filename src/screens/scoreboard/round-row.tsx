@@ -9,7 +9,7 @@ import { Touchable } from '@/components/touchable';
 import type { PlayerId } from '@/domain/player';
 import type { Round, RoundId } from '@/domain/round';
 import type { RuleSet } from '@/domain/rule-set';
-import { describeDeadPlayers, describeRound } from '@/i18n/descriptions';
+import { describeBonuses, describeDeadPlayers, describeRound } from '@/i18n/descriptions';
 import { formatScore } from '@/i18n/formatters';
 import { useAppTheme } from '@/theme/theme';
 
@@ -62,9 +62,11 @@ export const RoundRow = memo(function RoundRow({
   const [animatesOnMount] = useState(isNew);
   const { columnSeats, getPlayer, layout } = grid;
   const fontSize = getCellFontSize(scores, layout);
+  const bonusNames = round.kind === 'contract' ? describeBonuses(t, round, rules) : [];
   const sentence = compact([
-    t('common.roundNumber', { roundNumber }),
+    round.kind !== 'penalty' && t('common.roundNumber', { roundNumber }),
     describeRound(t, round, rules, getPlayer),
+    ...bonusNames,
     round.pousseMultiplier > 1 && `×${round.pousseMultiplier}`,
     ...round.dealtPlayerIds.map(
       (playerId) => `${getPlayer(playerId).name} ${formatScore(scores[playerId] ?? 0)}`,
@@ -81,12 +83,19 @@ export const RoundRow = memo(function RoundRow({
         isHighlighted && { backgroundColor: colors.surface },
       ]}
     >
-      <RoundLabel round={round} roundNumber={roundNumber} rules={rules} layout={layout} />
+      <RoundLabel
+        round={round}
+        roundNumber={roundNumber}
+        rules={rules}
+        hasBonus={bonusNames.length > 0}
+        layout={layout}
+      />
       {columnSeats.map(({ playerId }) => (
         <ScoreCell
           key={playerId}
           cellRole={getCellRole(round, playerId)}
           score={scores[playerId] ?? 0}
+          delta={round.deltas[playerId] ?? 0}
 
           width={layout.columnWidth}
           fontSize={fontSize}

@@ -14,12 +14,14 @@ export type CellRole = 'taker' | 'partner' | 'other' | 'dead' | 'absent';
 
 interface ScoreCellProps {
   cellRole: CellRole;
+  /** `delta`, or a running total. */
   score: number;
+  delta: number;
   width: number;
   fontSize: number;
 }
 
-const PLACEHOLDERS: Partial<Record<CellRole, string>> = { dead: '·', absent: '' };
+const ZERO_TEXTS = { other: '0', dead: '·', absent: '' };
 const PILL_PADDING_RATIO = 0.07;
 
 export function getCellFontSize(
@@ -36,7 +38,13 @@ export function getCellFontSize(
 }
 
 /** Uses React Native's own primitives: a screen mounts over a hundred cells. */
-export function ScoreCell({ cellRole, score, width, fontSize }: ScoreCellProps): ReactElement {
+export function ScoreCell({
+  cellRole,
+  score,
+  delta,
+  width,
+  fontSize,
+}: ScoreCellProps): ReactElement {
   const { colors } = useAppTheme();
   if (cellRole !== 'taker' && cellRole !== 'partner') {
     return (
@@ -44,11 +52,11 @@ export function ScoreCell({ cellRole, score, width, fontSize }: ScoreCellProps):
         allowFontScaling={false}
         style={[styles.score, { width, fontSize, color: colors.textMuted }]}
       >
-        {PLACEHOLDERS[cellRole] ?? formatScore(score)}
+        {score === 0 ? ZERO_TEXTS[cellRole] : formatScore(score)}
       </Text>
     );
   }
-  const { background, foreground } = TONE_COLORS[getScoreTone(score)];
+  const { background, foreground } = TONE_COLORS[getScoreTone(delta)];
   const pillColors =
     cellRole === 'taker'
       ? { backgroundColor: colors[background], borderColor: colors[background] }

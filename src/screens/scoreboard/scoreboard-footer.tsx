@@ -7,9 +7,8 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/button';
+import { Button, ButtonGroup } from '@/components/button';
 import { Footer } from '@/components/footer';
-import { Box } from '@/components/primitives';
 import { useToast } from '@/components/toast';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
 import type { Game, GameId } from '@/domain/game';
@@ -28,20 +27,21 @@ function FinishedGameButtons({ game }: { game: Game }): ReactElement {
   const { navigateToRoute } = useScreenNavigation();
   const updateGame = useSetAtom(updateGameAtom);
   return (
-    <Box flexDirection="row" gap="s">
+    <ButtonGroup>
       <Button
         label={t('scoreboard.resumeGame')}
         icon={Play}
         variant="secondary"
+        flexGrow={1}
         onPress={() => handleResult(updateGame({ ...game, status: 'inProgress' }))}
       />
       <Button
         label={t('home.results')}
         icon={Trophy}
-        flexGrow={1}
+        flexGrow={4}
         onPress={() => navigateToRoute(`/game/${game.id}/summary`)}
       />
-    </Box>
+    </ButtonGroup>
   );
 }
 
@@ -56,20 +56,21 @@ function PlayButtons({ gameId, hasDraft, isEndReached, onFinish }: PlayButtonsPr
   const { t } = useTranslation();
   const { navigateToRoute } = useScreenNavigation();
   return (
-    <Box flexDirection="row" gap="s">
+    <ButtonGroup>
       <Button
         label={t('scoreboard.finish')}
         icon={Flag}
         variant={isEndReached ? 'highlight' : 'secondary'}
+        flexGrow={1}
         onPress={onFinish}
       />
       <Button
         label={t(hasDraft ? 'scoreboard.continueRound' : 'scoreboard.newRound')}
         icon={hasDraft ? Pencil : Plus}
-        flexGrow={1}
+        flexGrow={4}
         onPress={() => navigateToRoute(`/game/${gameId}/round`)}
       />
-    </Box>
+    </ButtonGroup>
   );
 }
 

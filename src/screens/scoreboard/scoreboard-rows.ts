@@ -5,52 +5,56 @@ import type { PlayerId } from '@/domain/player';
 import { getPlayingDayStart } from '@/domain/playing-day';
 import { calculateRunningTotals, calculateTotals } from '@/domain/ranking';
 import type { Round } from '@/domain/round';
+import { numberRounds } from '@/domain/round-numbering';
 import type { Settings } from '@/domain/settings';
 
 export type RowScores = Record<PlayerId, number>;
 
+interface RoundRowData {
+  kind: 'round';
+  key: string;
+  round: Round;
+  roundNumber: number;
+  scores: RowScores;
+}
+
 export type ScoreboardRow =
-  | { kind: 'round'; key: string; round: Round; roundNumber: number; scores: RowScores }
-  | { kind: 'subtotal'; key: string; timestamp: number; scores: RowScores };
+  RoundRowData | { kind: 'subtotal'; key: string; timestamp: number; scores: RowScores };
 
 interface PlayingDay {
   startTime: number;
   /** Exclusive. */
   endTime: number;
-  rounds: Round[];
+  rows: RoundRowData[];
 }
 
-function splitRoundsByDay(rounds: Round[]): PlayingDay[] {
+function splitRowsByDay(rows: RoundRowData[]): PlayingDay[] {
   const days: PlayingDay[] = [];
-  for (const round of rounds) {
+  for (const row of rows) {
     const lastDay = days.at(-1);
-    if (lastDay && round.createdAt < lastDay.endTime) {
-      lastDay.rounds.push(round);
+    if (lastDay && row.round.createdAt < lastDay.endTime) {
+      lastDay.rows.push(row);
     } else {
-      const startTime = getPlayingDayStart(round.createdAt);
-      days.push({ startTime, endTime: addDays(startTime, 1).getTime(), rounds: [round] });
+      const startTime = getPlayingDayStart(row.round.createdAt);
+      days.push({ startTime, endTime: addDays(startTime, 1).getTime(), rows: [row] });
     }
   }
   return days;
 }
 
+function buildSubtotalRow({ seats }: Game, { startTime, rows }: PlayingDay): ScoreboardRow {
+  const totals = calculateTotals({ seats, rounds: rows.map(({ round }) => round) });
+  const scores = Object.fromEntries(totals.map(({ playerId, total }) => [playerId, total]));
+  return { kind: 'subtotal', key: String(startTime), timestamp: startTime, scores };
+}
+
 /** One row per round, oldest first. A game of several playing days has a subtotal after each. */
 export function buildScoreboardRows(game: Game, mode: Settings['scoreboardMode']): ScoreboardRow[] {
   const runningTotals = mode === 'runningTotals' ? calculateRunningTotals(game) : [];
-  const days = splitRoundsByDay(game.rounds);
-  const rows: ScoreboardRow[] = [];
-  let roundIndex = 0;
-  for (const { startTime, rounds } of days) {
-    for (const round of rounds) {
-      const scores = runningTotals[roundIndex] ?? round.deltas;
-      roundIndex += 1;
-      rows.push({ kind: 'round', key: round.id, round, roundNumber: roundIndex, scores });
-    }
-    if (days.length > 1) {
-      const totals = calculateTotals({ seats: game.seats, rounds });
-      const scores = Object.fromEntries(totals.map(({ playerId, total }) => [playerId, total]));
-      rows.push({ kind: 'subtotal', key: String(startTime), timestamp: startTime, scores });
-    }
-  }
-  return rows;
+  const rows = numberRounds(game.rounds).map(({ round, roundNumber }, roundIndex): RoundRowData => {
+    const scores = runningTotals[roundIndex] ?? round.deltas;
+    return { kind: 'round', key: round.id, round, roundNumber, scores };
+  });
+  const days = splitRowsByDay(rows);
+  return days.length > 1 ? days.flatMap((day) => [...day.rows, buildSubtotalRow(game, day)]) : rows;
 }

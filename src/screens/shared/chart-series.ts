@@ -6,7 +6,7 @@ import type { GetPlayer } from '@/domain/player-lookup';
 import { calculateRunningTotals } from '@/domain/ranking';
 import { formatScore } from '@/i18n/formatters';
 
-/** Point 0 is the start of the game, so a point's index is its round number. */
+/** Point 0 is the start of the game, and point `i + 1` follows `game.rounds[i]`. */
 export function buildGameSeries(game: Game, getPlayer: GetPlayer): ChartSeries[] {
   const runningTotals = calculateRunningTotals(game);
   return game.seats.map(({ playerId }) => ({

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ChartCard } from '@/components/chart-card';
 import type { Game } from '@/domain/game';
 import type { GetPlayer } from '@/domain/player-lookup';
+import { countPlayedRounds, getRoundNumber } from '@/domain/round-numbering';
+import { getRoundTitle } from '@/i18n/descriptions';
 
 import { buildGameSeries, describeChart } from './chart-series';
 
@@ -16,15 +18,20 @@ export function GameChartCard({
 }): ReactElement {
   const { t } = useTranslation();
   const series = buildGameSeries(game, getPlayer);
+  const getPointLabel = (pointIndex: number): string => {
+    const roundIndex = pointIndex - 1;
+    const round = game.rounds[roundIndex];
+    return round
+      ? getRoundTitle(t, round, getRoundNumber(game.rounds, roundIndex))
+      : t('summary.chart.start');
+  };
   return (
     <ChartCard
       title={t('summary.chart.title')}
-      description={describeChart(t, series, game.rounds.length)}
+      description={describeChart(t, series, countPlayedRounds(game.rounds))}
       series={series}
       minHeight={190}
-      getPointLabel={(roundNumber) =>
-        roundNumber === 0 ? t('summary.chart.start') : t('common.roundNumber', { roundNumber })
-      }
+      getPointLabel={getPointLabel}
     />
   );
 }

@@ -3,9 +3,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/button';
+import { Button, ButtonGroup } from '@/components/button';
 import { playSelectionHaptic } from '@/components/haptics';
-import { Box, Text } from '@/components/primitives';
+import { Text } from '@/components/primitives';
 import { Sheet } from '@/components/sheet';
 import type { TextFieldHandle } from '@/components/text-field';
 import { pickLeastUsedColor, type Player } from '@/domain/player';
@@ -61,7 +61,7 @@ export function NewPlayerSheet({ caption, onCreated, onClose }: NewPlayerSheetPr
       hasUnsavedChanges={hasName}
       onClose={onClose}
       footer={
-        <Box flexDirection="row" gap="s">
+        <ButtonGroup>
           <Button
             label={t('common.done')}
             variant="secondary"
@@ -75,7 +75,7 @@ export function NewPlayerSheet({ caption, onCreated, onClose }: NewPlayerSheetPr
             isDisabled={!hasName}
             onPress={submitName}
           />
-        </Box>
+        </ButtonGroup>
       }
     >
       <PlayerNameField

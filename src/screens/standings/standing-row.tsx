@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/avatar';
 import { Icon } from '@/components/icon';
-import { Box, FITTED_TEXT_PROPS, TABULAR_STYLE, Text } from '@/components/primitives';
+import { Box, getWrappedNameProps, TABULAR_STYLE, Text } from '@/components/primitives';
 import { getScoreTone, TONE_COLORS } from '@/components/tone';
 import type { PlayerWithInitials } from '@/domain/player-initials';
 import type { Standing } from '@/domain/standings';
@@ -82,8 +82,7 @@ export function StandingRow({
           variant="heading"
           fontSize={player.name.length > 10 ? 16 : 24}
           color={colors.text}
-          {...FITTED_TEXT_PROPS}
-          numberOfLines={2}
+          {...getWrappedNameProps(player.name)}
         >
           {player.name}
         </Text>

@@ -8,6 +8,7 @@ import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScrollContent } from '@/components/scroll-content';
 import { calculateStandings } from '@/domain/standings';
+import { describeRoundCount } from '@/i18n/descriptions';
 
 import { GameChartCard } from '../shared/game-chart-card';
 import { type GameProps, GameRoute } from '../shared/game-route';
@@ -21,7 +22,7 @@ function Standings({ game }: GameProps): ReactElement {
     <Screen>
       <ScreenHeader title={t('summary.standings.title')}>
         <Text variant="caption" paddingRight="m" {...FITTED_TEXT_PROPS}>
-          {t('common.roundCount', { count: game.rounds.length })}
+          {describeRoundCount(t, game)}
         </Text>
       </ScreenHeader>
       <ScrollContent reachesBottomEdge>

@@ -18,8 +18,11 @@ export function TakerSection({
 }: RolesProps & { longestStreak: number }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, formatRate } = useFormatters();
-  const { roundCount: takenCount = 0, averageTakerPoints = null } =
-    roles.find(({ role }) => role === 'taker') ?? {};
+  const {
+    roundCount: takenCount = 0,
+    averageTakerPoints = null,
+    averageDelta,
+  } = roles.find(({ role }) => role === 'taker') ?? {};
   const sampleSize = sumBy(roles, ({ roundCount }) => roundCount);
   return (
     <Section title={t('stats.asTaker')}>
@@ -32,6 +35,10 @@ export function TakerSection({
         <FigureRow
           title={t('stats.averageCardPoints')}
           figure={averageTakerPoints === null ? NO_VALUE : formatNumber(averageTakerPoints)}
+        />
+        <FigureRow
+          title={t('stats.averageTakerScore')}
+          figure={averageDelta === undefined ? NO_VALUE : { score: averageDelta }}
         />
         <FigureRow title={t('stats.longestStreak')} figure={String(longestStreak)} />
       </RowGroup>

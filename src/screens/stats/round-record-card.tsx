@@ -19,7 +19,9 @@ export function RoundRecordCard({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { navigateToRoute } = useScreenNavigation();
-  const contractName = t(`tarot.contracts.${record.contract}`);
+  const contractName = t(`stats.recordContracts.${record.side}`, {
+    contract: t(`tarot.contracts.${record.contract}`),
+  });
   const date = formatDate(record.createdAt, 'shortDate');
   return (
     <Touchable

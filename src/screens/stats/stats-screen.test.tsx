@@ -2,7 +2,7 @@ import { buildGame, buildTiedGame } from '@test/builders';
 import { changeAppState } from '@test/device-events';
 import { advanceTime, renderApp } from '@test/render-app';
 import { openRound } from '@test/scoreboard-actions';
-import { getLabels } from '@test/screen-queries';
+import { getControl, getLabels } from '@test/screen-queries';
 import type { TestDatabase } from '@test/test-database';
 import { fillRound, pickDate, pressButton, pressControl, typeOnKeypad } from '@test/user-actions';
 import { fireEvent, screen, within } from '@testing-library/react-native';
@@ -76,7 +76,7 @@ describe('states', () => {
     const { database } = await renderApp({ games: [OFFICE_GAME] });
     const statementCount = database.executedStatements.length;
 
-    fireEvent.press(screen.getByRole('tab', { name: 'Stats' }));
+    fireEvent.press(getControl('tab', 'Stats'));
 
     expect(screen.getByRole('status')).toHaveTextContent('Counting…');
     expect(database.executedStatements.slice(statementCount)).toEqual([]);

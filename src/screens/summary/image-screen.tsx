@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/banner';
-import { Button } from '@/components/button';
+import { Button, ButtonGroup } from '@/components/button';
 import { Footer } from '@/components/footer';
 import { Box } from '@/components/primitives';
 import { Screen } from '@/components/screen';
@@ -64,7 +64,7 @@ function ImagePreview({ game }: GameProps): ReactElement {
             runTask('share', async () => handleResult(await shareImage(game, getImageSource())))
           }
         />
-        <Box flexDirection="row" gap="s">
+        <ButtonGroup>
           <Button
             label={t('summary.saveImage')}
             icon={Download}
@@ -90,7 +90,7 @@ function ImagePreview({ game }: GameProps): ReactElement {
               }}
             />
           )}
-        </Box>
+        </ButtonGroup>
       </Footer>
     </Screen>
   );

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/avatar';
 import { Entrance } from '@/components/entrance';
 import { fitFontSize } from '@/components/font-fitting';
-import { Box, FITTED_TEXT_PROPS, Text } from '@/components/primitives';
+import { Box, getWrappedNameProps, Text } from '@/components/primitives';
 import type { GetPlayer } from '@/domain/player-lookup';
 import type { RankedPlayer } from '@/domain/ranking';
 import { formatScore } from '@/i18n/formatters';
@@ -70,8 +70,7 @@ export function Podium({ ranking, getPlayer, isImage }: RankingProps): ReactElem
               color="onHeader"
               marginVertical="xs"
               textAlign="center"
-              {...FITTED_TEXT_PROPS}
-              numberOfLines={2}
+              {...getWrappedNameProps(player.name)}
               allowFontScaling={!isImage}
             >
               {player.name}

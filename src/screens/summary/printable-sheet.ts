@@ -5,7 +5,8 @@ import { type Game, getRoundRules } from '@/domain/game';
 import type { GetPlayer } from '@/domain/player-lookup';
 import { calculateTotals, rankPlayers } from '@/domain/ranking';
 import type { Round } from '@/domain/round';
-import { describeBonuses, describeRound } from '@/i18n/descriptions';
+import { numberRounds } from '@/domain/round-numbering';
+import { describeBonuses, describeRound, describeRoundCount } from '@/i18n/descriptions';
 import { formatScore, getFormatters } from '@/i18n/formatters';
 import type { PrintableSheet } from '@/state/sharing';
 
@@ -34,7 +35,7 @@ export function buildPrintableSheet(
   return {
     language: locale,
     title: game.title ?? t('home.title'),
-    subtitle: `${formatDate(game.createdAt, 'fullDate')} · ${t('common.roundCount', { count: game.rounds.length })}`,
+    subtitle: `${formatDate(game.createdAt, 'fullDate')} · ${describeRoundCount(t, game)}`,
     ranking: rankPlayers(totals).map(({ playerId, rank, total }) => ({
       rank: t('common.rank', { count: rank, ordinal: true }),
       name: getPlayer(playerId).name,
@@ -46,7 +47,8 @@ export function buildPrintableSheet(
       name: getPlayer(playerId).name,
       total: formatScore(total),
     })),
-    rows: game.rounds.map((round) => ({
+    rows: numberRounds(game.rounds).map(({ round, roundNumber }) => ({
+      roundLabel: round.kind === 'penalty' ? '' : String(roundNumber),
       description: describeRoundInFull(round),
       cells: game.seats.map(({ playerId }) => {
         const delta = round.deltas[playerId];

@@ -8,6 +8,7 @@ import { OudlerFan } from '@/components/oudler-fan';
 import { Box, Text } from '@/components/primitives';
 import type { Game } from '@/domain/game';
 import { calculateTotals, rankPlayers } from '@/domain/ranking';
+import { describeRoundCount } from '@/i18n/descriptions';
 import { useFormatters } from '@/i18n/formatters';
 import { SPACING } from '@/theme/theme';
 
@@ -42,8 +43,7 @@ export function ResultCard({ game, width }: { game: Game; width: number }): Reac
               {game.title ?? t('home.title')}
             </Text>
             <Text variant="sectionLabel" color="highlight" allowFontScaling={false}>
-              {formatDate(game.createdAt, 'fullDate')} ·{' '}
-              {t('common.roundCount', { count: game.rounds.length })}
+              {formatDate(game.createdAt, 'fullDate')} · {describeRoundCount(t, game)}
             </Text>
           </Box>
           <OudlerFan width={78} />

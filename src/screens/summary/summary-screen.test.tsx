@@ -93,6 +93,22 @@ describe('chart', () => {
       expect(screen.getByRole('group', { name: expectedTotal })).toBeVisible();
     },
   );
+
+  test.each([
+    { offsetX: 2, expectedCount: 0 },
+    { offsetX: 30, expectedCount: 1 },
+  ])(
+    'a drag with offsetX=$offsetX selects $expectedCount point',
+    async ({ offsetX, expectedCount }) => {
+      await renderSummary(FINISHED_GAME);
+      const chart = screen.getByRole('img', { name: /^Score chart over 5 rounds/ });
+
+      fireEvent(chart, 'responderGrant', { nativeEvent: { pageX: 100 } });
+      fireEvent(chart, 'responderMove', { nativeEvent: { pageX: 100 - offsetX, locationX: 0 } });
+
+      expect(screen.queryAllByText('Start')).toHaveLength(expectedCount);
+    },
+  );
 });
 
 describe('contracts and highlights', () => {

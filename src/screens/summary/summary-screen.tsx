@@ -4,16 +4,17 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/button';
+import { Button, ButtonGroup } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { FeltHeader } from '@/components/felt-header';
 import { Footer } from '@/components/footer';
-import { Box, FITTED_TEXT_PROPS, Text } from '@/components/primitives';
+import { FITTED_TEXT_PROPS, Text } from '@/components/primitives';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScrollContent } from '@/components/scroll-content';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
 import { calculateTotals, rankPlayers } from '@/domain/ranking';
+import { describeRoundCount } from '@/i18n/descriptions';
 import { useFormatters } from '@/i18n/formatters';
 
 import { GameChartCard } from '../shared/game-chart-card';
@@ -48,8 +49,7 @@ function Summary({ game }: GameProps): ReactElement {
             {...FITTED_TEXT_PROPS}
             maxFontSizeMultiplier={1.1}
           >
-            {formatDate(game.createdAt, 'shortDate')} ·{' '}
-            {t('common.roundCount', { count: game.rounds.length })}
+            {formatDate(game.createdAt, 'shortDate')} · {describeRoundCount(t, game)}
           </Text>
         </ScreenHeader>
       </FeltHeader>
@@ -86,7 +86,7 @@ function Summary({ game }: GameProps): ReactElement {
       )}
       <Footer>
         {hasRounds && <Button label={t('summary.shareImage')} icon={Share} onPress={openImage} />}
-        <Box flexDirection="row" gap="s">
+        <ButtonGroup>
           {hasRounds && (
             <Button
               {...compactButtonProps}
@@ -106,7 +106,7 @@ function Summary({ game }: GameProps): ReactElement {
           {hasRounds && (
             <Button {...sharing.csvButtonProps} {...compactButtonProps} label={t('summary.csv')} />
           )}
-        </Box>
+        </ButtonGroup>
       </Footer>
     </Screen>
   );

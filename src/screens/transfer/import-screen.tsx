@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorBanner } from '@/components/banner';
-import { Button } from '@/components/button';
+import { Button, ButtonGroup } from '@/components/button';
 import { Footer } from '@/components/footer';
-import { Box } from '@/components/primitives';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScrollContent } from '@/components/scroll-content';
@@ -29,7 +28,7 @@ export function ImportScreen(): ReactElement {
       </ScrollContent>
       <Footer>
         <ErrorBanner error={source.error} />
-        <Box flexDirection="row" gap="s">
+        <ButtonGroup>
           <Button
             label={t('transfer.import.picture')}
             icon={Image}
@@ -46,7 +45,7 @@ export function ImportScreen(): ReactElement {
             isBusy={source.runningPicker === 'file'}
             onPress={source.pickFile}
           />
-        </Box>
+        </ButtonGroup>
       </Footer>
     </Screen>
   );

@@ -6,6 +6,7 @@ import { ChoiceList } from '@/components/choice-list';
 import { Section } from '@/components/section';
 import type { GameMatch } from '@/domain/game-comparison';
 import type { ConflictResolution } from '@/domain/game-import';
+import { getRoundNumber } from '@/domain/round-numbering';
 import type { ImportPlan } from '@/state/game-import';
 
 import { TotalsComparison } from '../shared/totals-comparison';
@@ -39,7 +40,9 @@ export function MatchNotice({
   return (
     <>
       <Banner
-        message={t('transfer.preview.different', { roundNumber: match.commonRoundCount + 1 })}
+        message={t('transfer.preview.different', {
+          roundNumber: getRoundNumber(game.rounds, match.commonRoundCount),
+        })}
       />
       <ChoiceList
         choices={listResolutionChoices(t, match.localGame, game)}

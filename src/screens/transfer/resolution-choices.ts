@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Choice } from '@/components/choice-list';
 import type { Game } from '@/domain/game';
 import { CONFLICT_RESOLUTIONS, type ConflictResolution } from '@/domain/game-import';
+import { describeRoundCount } from '@/i18n/descriptions';
 
 export function listResolutionChoices(
   t: TFunction,
@@ -10,8 +11,8 @@ export function listResolutionChoices(
   incomingGame: Game,
 ): Choice<ConflictResolution>[] {
   const subtitles = {
-    keepLocal: t('common.roundCount', { count: localGame.rounds.length }),
-    replace: t('common.roundCount', { count: incomingGame.rounds.length }),
+    keepLocal: describeRoundCount(t, localGame),
+    replace: describeRoundCount(t, incomingGame),
     keepBoth: t('transfer.preview.keepBothHint'),
   };
   return CONFLICT_RESOLUTIONS.map((value) => ({

@@ -5,6 +5,8 @@ import { RowGroup } from '@/components/card';
 import { ChoiceRow } from '@/components/choice-row';
 import { Section } from '@/components/section';
 import type { GamePairing } from '@/domain/game-comparison';
+import { getRoundNumber } from '@/domain/round-numbering';
+import { describeRoundCount } from '@/i18n/descriptions';
 import { useFormatters } from '@/i18n/formatters';
 import type { RestoreChoices } from '@/state/restore';
 
@@ -37,9 +39,9 @@ export function RestoreConflicts({
             key={incomingGame.id}
             title={formatGameName(localGame)}
             subtitle={t('transfer.restore.conflict', {
-              localRounds: t('common.roundCount', { count: localGame.rounds.length }),
-              incomingRounds: t('common.roundCount', { count: incomingGame.rounds.length }),
-              roundNumber: commonRoundCount + 1,
+              localRounds: describeRoundCount(t, localGame),
+              incomingRounds: describeRoundCount(t, incomingGame),
+              roundNumber: getRoundNumber(localGame.rounds, commonRoundCount),
             })}
             choices={listResolutionChoices(t, localGame, incomingGame)}
             value={resolutions[incomingGame.id] ?? 'keepLocal'}

@@ -38,6 +38,7 @@ function RestoreForm({ plan }: { plan: RestorePlan }): ReactElement {
   const {
     none: newCount = 0,
     extension: extendedCount = 0,
+    csvOriginal: csvOriginalCount = 0,
     identical: identicalCount = 0,
   } = countBy(plan.pairings, ({ match }) => match?.relation ?? 'none');
 
@@ -56,7 +57,10 @@ function RestoreForm({ plan }: { plan: RestorePlan }): ReactElement {
         />
         <RowGroup>
           <FigureRow title={t('transfer.restore.newGames')} figure={String(newCount)} />
-          <FigureRow title={t('transfer.restore.extendedGames')} figure={String(extendedCount)} />
+          <FigureRow
+            title={t('transfer.restore.updatedGames')}
+            figure={String(extendedCount + csvOriginalCount)}
+          />
           <FigureRow title={t('transfer.restore.identicalGames')} figure={String(identicalCount)} />
           <FigureRow
             title={t('transfer.restore.newPlayers')}

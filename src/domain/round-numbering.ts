@@ -1,0 +1,22 @@
+import type { Round } from './round';
+
+// A penalty is stored among the rounds, but players neither count nor number it as one.
+
+export function countPlayedRounds(rounds: readonly Round[]): number {
+  return rounds.filter(({ kind }) => kind !== 'penalty').length;
+}
+
+/** The number of a round at `roundIndex`, which can be `rounds.length`. */
+export function getRoundNumber(rounds: readonly Round[], roundIndex: number): number {
+  return countPlayedRounds(rounds.slice(0, roundIndex)) + 1;
+}
+
+/** A penalty gets the number of the round that it precedes. */
+export function numberRounds(rounds: readonly Round[]): { round: Round; roundNumber: number }[] {
+  let nextRoundNumber = 1;
+  return rounds.map((round) => {
+    const roundNumber = nextRoundNumber;
+    nextRoundNumber += countPlayedRounds([round]);
+    return { round, roundNumber };
+  });
+}
