@@ -1,9 +1,12 @@
 import type { Round } from './round';
 
-// A penalty is stored among the rounds, but players neither count nor number it as one.
+/** A penalty is stored among the rounds, but players neither count nor number it as one. */
+function isPlayedRound({ kind }: Round): boolean {
+  return kind !== 'penalty';
+}
 
 export function countPlayedRounds(rounds: readonly Round[]): number {
-  return rounds.filter(({ kind }) => kind !== 'penalty').length;
+  return rounds.filter(isPlayedRound).length;
 }
 
 /** The number of a round at `roundIndex`, which can be `rounds.length`. */
@@ -16,7 +19,7 @@ export function numberRounds(rounds: readonly Round[]): { round: Round; roundNum
   let nextRoundNumber = 1;
   return rounds.map((round) => {
     const roundNumber = nextRoundNumber;
-    nextRoundNumber += countPlayedRounds([round]);
+    nextRoundNumber += isPlayedRound(round) ? 1 : 0;
     return { round, roundNumber };
   });
 }

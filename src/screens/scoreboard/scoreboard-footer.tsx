@@ -1,4 +1,4 @@
-import { useAtomValue, useSetAtom } from 'jotai';
+import { useSetAtom } from 'jotai';
 import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
@@ -17,6 +17,7 @@ import type { GetPlayer } from '@/domain/player-lookup';
 import { getHasDraftAtom } from '@/state/drafts';
 import { updateGameAtom } from '@/state/game-actions';
 
+import { useFocusedAtomValue } from '../shared/use-focused-atom-value';
 import { EndConditionStatus } from './end-condition-status';
 import { FinishGameSheet } from './finish-game-sheet';
 import { NextRoundStatus } from './next-round-status';
@@ -81,7 +82,7 @@ export function ScoreboardFooter({
   game: Game;
   getPlayer: GetPlayer;
 }): ReactElement {
-  const hasDraft = useAtomValue(getHasDraftAtom(game.id));
+  const hasDraft = useFocusedAtomValue(getHasDraftAtom(game.id));
   const [isFinishing, setIsFinishing] = useState(false);
   const progress = game.status === 'inProgress' ? getEndConditionProgress(game) : null;
   const openFinishSheet = (): void => setIsFinishing(true);
