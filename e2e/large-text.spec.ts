@@ -9,8 +9,14 @@ import { findTextDefects } from './text-defects';
 // French has the longer texts.
 test.use({ locale: 'fr-FR', viewport: SMALL_VIEWPORT, fontScale: 2 });
 
+test('the preview doubles the size of a 15 pt paragraph', async ({ app, page }) => {
+  await app.openUrl('/');
+
+  await expect(page.getByText(app.t('home.emptyMessage'))).toHaveCSS('font-size', '30px');
+});
+
 for (const state of GALLERY) {
-  test(`every text of ${state.name} is whole at fontScale=2`, async ({ app }) => {
+  test(`${state.name} has no unexpected text defect at fontScale=2`, async ({ app }) => {
     await openGalleryState(app, state);
 
     const defects = await findTextDefects(app.page);

@@ -17,8 +17,11 @@ interface Fiber {
  */
 function readTextProps(element: HTMLElement): TextProps {
   const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
+  if (!fiberEntry) {
+    throw new Error(`No __reactFiber property on element <${element.localName}>`);
+  }
   let props: TextProps = {};
-  for (let fiber = fiberEntry?.[1] as Fiber | null; fiber; fiber = fiber.return) {
+  for (let fiber = fiberEntry[1] as Fiber | null; fiber; fiber = fiber.return) {
     if (fiber.type === Text || fiber.type === TextInput) {
       props = { ...fiber.memoizedProps, ...props };
     }

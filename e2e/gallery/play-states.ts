@@ -36,6 +36,11 @@ function createOpenRoundStep(roundNumber: number, ...buttonNames: string[]) {
     createTapStep(app.t('common.roundNumber', { roundNumber }), ...buttonNames)(app);
 }
 
+async function pausePlayerDuringDraft(app: AppDriver, name: string) {
+  await createFillRoundStep(WON_ROUND, 'common.close', 'seating.manageTitle')(app);
+  await createPlayerButtonStep('seating.pausePlayer', name, 'seating.apply')(app);
+}
+
 async function selectPointsMode(app: AppDriver, mode: string) {
   await createFillRoundStep(WON_ROUND, 'roundEntry.modeTitle')(app);
   await app.getControl('radio', app.t(`roundEntry.modes.${mode}.title`)).tap();
@@ -103,10 +108,7 @@ export const managePlayersStates: GalleryStates = {
   },
   'draft-question': {
     url: FIVE_PLAYERS_URL,
-    arrangeState: async (app) => {
-      await createFillRoundStep(WON_ROUND, 'common.close', 'seating.manageTitle')(app);
-      await createPlayerButtonStep('seating.pausePlayer', 'Léo', 'seating.apply')(app);
-    },
+    arrangeState: (app) => pausePlayerDuringDraft(app, 'Léo'),
   },
   'dealer-change': {
     url: getGalleryUrl('players-5/players'),
@@ -148,9 +150,20 @@ export const roundEntryStates: GalleryStates = {
     url: FIVE_PLAYERS_URL,
     arrangeState: createFillRoundStep(WON_ROUND, 'common.close', 'scoreboard.continueRound'),
   },
+  'table-changed': {
+    url: FIVE_PLAYERS_URL,
+    arrangeState: async (app) => {
+      await pausePlayerDuringDraft(app, 'Margot');
+      await app
+        .getControl('radio', app.t('seating.changeStarts.thisRound', { roundNumber: 12 }))
+        .tap();
+      await createTapStep('seating.confirm', 'scoreboard.continueRound')(app);
+    },
+  },
   'all-passed': {
     url: getGalleryUrl('house-rules/round'),
-    arrangeState: createTapStep('tarot.allPassed'),
+    arrangeState: ({ t, tapButton }) =>
+      tapButton(new RegExp(`${t('tarot.allPassed')}|${t('roundEntry.passShort')}`)),
   },
   'long-names': {
     url: getGalleryUrl('long-names'),

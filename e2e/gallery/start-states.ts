@@ -65,7 +65,7 @@ export const homeStates: GalleryStates = {
   },
   'tied-leaders': {
     url: '/?fixture=gallery',
-    arrangeState: (app) => scrollToText(app, 'Camille, Hugo'),
+    arrangeState: (app) => scrollToText(app, 'Camille, Hugo +100'),
   },
   'long-list': {
     url: '/?fixture=usual',

@@ -20,12 +20,17 @@ const VARIANT_COLORS = {
   text: { background: 'transparent', foreground: 'accent' },
 } satisfies Record<string, { background: ThemeColor; foreground: ThemeColor }>;
 
+/** Up to this scale, two buttons with icons fit side by side in 360 pt. */
+const MAX_FONT_SCALE_WITH_ICON = 1.1;
+
 export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;
   icon?: LucideIcon;
   accessibilityLabel?: string;
+  /** Replaces `icon` with a lock, which stays at any text size. */
+  isLocked?: boolean;
   isCompact?: boolean;
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
@@ -40,6 +45,7 @@ export function Button({
   variant = 'primary',
   icon,
   accessibilityLabel = label,
+  isLocked = false,
   isCompact = false,
   isDisabled = false,
   isBusy = false,
@@ -48,9 +54,8 @@ export function Button({
   const { colors } = useAppTheme();
   const { background, foreground } = VARIANT_COLORS[variant];
   const handlePress = useSinglePress(onPress);
-  const hasLargeText = useHasLargeText();
-  // Every icon but the lock is decorative.
-  const showsIcon = !isBusy && (!hasLargeText || icon === Lock);
+  const decorativeIcon = useHasLargeText(MAX_FONT_SCALE_WITH_ICON) ? undefined : icon;
+  const visibleIcon = isLocked ? Lock : decorativeIcon;
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -59,13 +64,15 @@ export function Button({
       onPress={isBusy ? undefined : handlePress}
       style={[
         styles.button,
-        hasLargeText && styles.narrowPadding,
+
         isCompact && styles.compact,
         { backgroundColor: colors[background], flexGrow },
       ]}
     >
       {isBusy && <Spinner color={foreground} />}
-      {icon && showsIcon && <Icon icon={icon} color={foreground} size={isCompact ? 16 : 20} />}
+      {visibleIcon && !isBusy && (
+        <Icon icon={visibleIcon} color={foreground} size={isCompact ? 16 : 20} />
+      )}
       <Text
         variant={isCompact ? 'label' : 'bodyStrong'}
         color={foreground}
@@ -95,15 +102,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.s,
-    paddingHorizontal: SPACING.l,
+    paddingHorizontal: SPACING.m,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.button,
   },
-  narrowPadding: { paddingHorizontal: SPACING.m },
   compact: {
     minHeight: MIN_TOUCH_SIZE,
     gap: SPACING.optionGap,
-    paddingHorizontal: SPACING.m,
     borderRadius: 14,
   },
   label: { flexShrink: 1, textAlign: 'center' },

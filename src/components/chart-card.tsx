@@ -39,18 +39,18 @@ export function ChartCard({
 }: ChartCardProps): ReactElement {
   const geometry = calculateChartGeometry(series, useContentWidth() - HORIZONTAL_INSETS, minHeight);
   const [pointIndex, setPointIndex] = useState<number | null>(null);
-  const touchStartXRef = useRef(0);
+  const touchRef = useRef({ startX: 0, isDragging: false });
   const selectPoint = ({ nativeEvent }: GestureResponderEvent): void =>
     setPointIndex(Math.round(geometry.scaleX.invert(nativeEvent.locationX)));
   // A touch that only moves vertically is a scroll, and selects nothing.
   const handleMove = (event: GestureResponderEvent): void => {
-    if (
-      pointIndex !== null ||
-      Math.abs(event.nativeEvent.pageX - touchStartXRef.current) > MIN_DRAG_DISTANCE
-    ) {
+    const touch = touchRef.current;
+    if (touch.isDragging || Math.abs(event.nativeEvent.pageX - touch.startX) > MIN_DRAG_DISTANCE) {
+      touch.isDragging = true;
       selectPoint(event);
     }
   };
+
   return (
     <Card title={title} accessory={pointIndex === null ? caption : getPointLabel(pointIndex)}>
       <View
@@ -59,7 +59,7 @@ export function ChartCard({
         aria-label={description}
         onStartShouldSetResponder={() => true}
         onResponderGrant={({ nativeEvent }) => {
-          touchStartXRef.current = nativeEvent.pageX;
+          touchRef.current = { startX: nativeEvent.pageX, isDragging: false };
         }}
         onResponderMove={handleMove}
         onResponderRelease={selectPoint}

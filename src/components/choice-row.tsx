@@ -4,7 +4,7 @@ import { type ChoiceListProps, ChoiceSheet } from './choice-list';
 import { ButtonRow, type ListRowProps } from './list-row';
 
 type ChoiceRowProps<Value> = ChoiceListProps<Value> &
-  Pick<ListRowProps, 'title' | 'icon' | 'leading' | 'subtitle'>;
+  Pick<ListRowProps, 'title' | 'icon' | 'leading' | 'subtitle' | 'valueColor'>;
 
 /** Shows the selected choice, and opens a sheet to change it. */
 export function ChoiceRow<Value extends string | null>({

@@ -2,6 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 
+import type { ThemeColor } from '@/theme/theme';
+
 import { Icon } from './icon';
 import { Box, Text } from './primitives';
 import { Touchable } from './touchable';
@@ -14,6 +16,7 @@ export interface ListRowProps {
   icon?: LucideIcon;
   leading?: ReactNode;
   value?: string;
+  valueColor?: ThemeColor;
   trailing?: ReactNode;
   hasStrongTitle?: boolean;
   isDestructive?: boolean;
@@ -25,6 +28,7 @@ export function ListRow({
   icon,
   leading,
   value,
+  valueColor = 'textMuted',
   trailing,
   hasStrongTitle,
   isDestructive,
@@ -71,7 +75,7 @@ export function ListRow({
           {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
         </Box>
         {value !== undefined && (
-          <Text color={subtitle === undefined ? 'textMuted' : 'accent'} fontSize={15}>
+          <Text color={valueColor} fontSize={15}>
             {value}
           </Text>
         )}

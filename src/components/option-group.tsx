@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 
-import { shortenCompoundName } from '@/domain/player-initials';
+import type { PlayerWithInitials } from '@/domain/player-initials';
 import { SPACING } from '@/theme/theme';
 
 import { getBalancedColumnCount } from './column-count';
@@ -64,7 +64,7 @@ export function OptionGrid<Value extends string | number>({
       ? calculateGrid(options.length, LARGE_TEXT_MAX_COLUMN_COUNT, gridWidth)
       : regularGrid;
   const textWidth = cellWidth - SPACING.optionGap;
-  const needsShortLabels = exceedsWidth(options, FONT_SIZE_RANGE.min, cellWidth);
+  const needsShortLabels = exceedsWidth(options, FONT_SIZE_RANGE.min, textWidth);
   const getVisibleLabel = (option: Option<Value>): string =>
     (needsShortLabels && option.shortLabel) || option.label;
   const fontSize = fitFontSize(options.map(getVisibleLabel), textWidth, FONT_SIZE_RANGE);
@@ -111,15 +111,11 @@ export function OptionGroup<Value extends string | number>({
   );
 }
 
-export function createPlayerOption(player: {
-  id: string;
-  name: string;
-  color: string;
-}): Option<string> {
-  return {
-    value: player.id,
-    label: player.name,
-    shortLabel: shortenCompoundName(player.name),
-    playerColor: player.color,
-  };
+export function createPlayerOption({
+  id,
+  name,
+  shortName,
+  color,
+}: PlayerWithInitials): Option<string> {
+  return { value: id, label: name, shortLabel: shortName, playerColor: color };
 }

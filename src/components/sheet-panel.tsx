@@ -100,6 +100,7 @@ export function SheetPanel({
                 width={36}
                 height={4}
                 marginTop="s"
+                marginBottom="xs"
                 borderRadius="full"
                 backgroundColor="border"
               />

@@ -104,8 +104,12 @@ export function matchCsvCopy(csvGames: Game[], incomingGame: Game): GameMatch | 
   if (match?.relation !== 'identical') {
     return null;
   }
-  const addsDetails = countImportedRounds(incomingGame) < countImportedRounds(match.localGame);
-  return addsDetails ? { ...match, relation: 'csvOriginal' } : match;
+  const { localGame } = match;
+  const addsDetails = countImportedRounds(incomingGame) < countImportedRounds(localGame);
+  // A game with a sourceGameId is left as it is, so that it keeps matching that source.
+  return addsDetails && localGame.sourceGameId === null
+    ? { ...match, relation: 'csvOriginal' }
+    : match;
 }
 
 export interface GamePairing {

@@ -6,6 +6,7 @@ import { dropUnusedRemovedSeats } from './game-seats';
 import { getOriginalGameId } from './game-transfer';
 import type { PlayerId } from './player';
 import type { Round, RoundId } from './round';
+import { isPlayedRound } from './round-numbering';
 import { scoreRound } from './round-scoring';
 import { getNextDealerId, type Seat } from './seating';
 
@@ -30,9 +31,9 @@ export function replaceLocalGame(localGame: Game, incomingGame: Game): Game {
   return { ...incomingGame, id, sourceGameId, title: incomingGame.title ?? localGame.title };
 }
 
-/** The deal follows the last of `rounds` when their count has changed and it names its dealer. */
+/** The deal follows the last played round when the count has changed and it names its dealer. */
 function findDealerAfterImport(localGame: Game, rounds: Round[]): PlayerId {
-  const lastDealerId = rounds.at(-1)?.dealerPlayerId;
+  const lastDealerId = rounds.findLast(isPlayedRound)?.dealerPlayerId;
   return lastDealerId && rounds.length !== localGame.rounds.length
     ? getNextDealerId(localGame.seats, lastDealerId)
     : localGame.dealerPlayerId;

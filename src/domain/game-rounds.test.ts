@@ -253,3 +253,9 @@ describe('getInsertionLineup', () => {
     expect(getInsertionLineup(game, 0).dealerPlayerId).toBe('leo');
   });
 });
+
+test('deleteRound returns the deal when only a penalty follows the round', () => {
+  const game = buildGame({ rounds: [{}, { kind: 'penalty' }] });
+
+  expect(unwrapResult(deleteRound(game, 'round-1')).dealerPlayerId).toBe('camille');
+});

@@ -13,6 +13,7 @@ import {
   type RoundInput,
   type RoundMetadata,
 } from './round';
+import { isPlayedRound } from './round-numbering';
 import { scoreRound } from './round-scoring';
 import { type InvalidRoundError, validateRoundInput } from './round-validation';
 import {
@@ -116,7 +117,7 @@ export function replaceRound(
   });
 }
 
-/** Deleting the last round returns the deal to its dealer, or to the next active seat. */
+/** Deleting the last played round returns the deal to its dealer, or to the next active seat. */
 export function deleteRound(game: Game, roundId: RoundId): Result<Game, RoundError> {
   const match = findRound(game, roundId);
   if (!match) {
@@ -124,7 +125,7 @@ export function deleteRound(game: Game, roundId: RoundId): Result<Game, RoundErr
   }
   const { round, roundIndex } = match;
   const dealerPlayerId =
-    round === game.rounds.at(-1) && round.dealerPlayerId !== null
+    round === game.rounds.findLast(isPlayedRound) && round.dealerPlayerId !== null
       ? resolveActiveDealerId(game.seats, round.dealerPlayerId)
       : game.dealerPlayerId;
   const rounds = game.rounds.filter((other) => other !== round);

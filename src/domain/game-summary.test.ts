@@ -93,3 +93,9 @@ describe('listGameHighlights', () => {
     expect(listGameHighlights(buildGame())).toEqual([]);
   });
 });
+
+test('longestLead does not count penalties', () => {
+  const game = buildGame({ rounds: [{}, { kind: 'penalty' }] });
+
+  expect(listGameHighlights(game).at(-1)).toMatchObject({ kind: 'longestLead', value: 1 });
+});

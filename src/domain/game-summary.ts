@@ -56,9 +56,9 @@ export function listGameHighlights(game: Game): GameHighlight[] {
   const takerIds = game.rounds.flatMap((round) =>
     'takerId' in round && round.takerId ? [round.takerId] : [],
   );
-  const leaderIds = calculateRunningTotals(game).flatMap((totals) => {
+  const leaderIds = calculateRunningTotals(game).flatMap((totals, roundIndex) => {
     const maxTotal = Math.max(...Object.values(totals));
-    return maxTotal > 0
+    return maxTotal > 0 && game.rounds[roundIndex]?.kind !== 'penalty'
       ? Object.keys(totals).filter((playerId) => totals[playerId] === maxTotal)
       : [];
   });

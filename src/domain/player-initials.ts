@@ -1,9 +1,17 @@
-import { sortBy } from 'es-toolkit/array';
+import { groupBy, sortBy } from 'es-toolkit/array';
 
 import type { Player } from './player';
 
-export interface PlayerWithInitials extends Player {
+interface Abbreviations {
   initials: string;
+  /** For a narrow cell: "J-Pierre" beside "J-Paul", which would both be truncated to "Jean-P…". */
+  shortName: string;
+}
+
+export type PlayerWithInitials = Player & Abbreviations;
+
+function splitWords(name: string): string[] {
+  return name.split(/[ -]+/);
 }
 
 function getFirstLetter(name: string): string {
@@ -11,12 +19,37 @@ function getFirstLetter(name: string): string {
   return firstLetter.toUpperCase();
 }
 
+/** Whether `getKey` gives the same value for `name` and for another of `allNames`. */
+function hasCollision(
+  name: string,
+  allNames: string[],
+  getKey: (name: string) => unknown,
+): boolean {
+  return allNames.some((otherName) => otherName !== name && getKey(otherName) === getKey(name));
+}
+
+function sharesFirstWord(name: string, allNames: string[]): boolean {
+  return hasCollision(name, allNames, (anyName) => splitWords(anyName)[0]);
+}
+
 /** Two-letter abbreviations in order of preference: "Jean Paul" gives "JP", "Je", "Ja", … */
 function listAbbreviations(name: string): string[] {
-  const words = name.split(/[ -]+/);
+  const words = splitWords(name);
   const wordInitials = words.slice(1).map(getFirstLetter);
   const followingLetters = [...words.join('')].slice(1);
   return [...wordInitials, ...followingLetters].map((letter) => getFirstLetter(name) + letter);
+}
+
+/** "Jean-Pierre" and "Jean-Paul" would both be "JP", so they become "Pi" and "Pa". */
+function listInitialsCandidates(name: string, allNames: string[]): string[] {
+  if (!hasCollision(name, allNames, getFirstLetter)) {
+    return [];
+  }
+  const [, secondWord] = splitWords(name);
+  const needsSecondWord =
+    sharesFirstWord(name, allNames) &&
+    hasCollision(name, allNames, (anyName) => listAbbreviations(anyName)[0]);
+  return listAbbreviations(secondWord && needsSecondWord ? secondWord : name);
 }
 
 /** The first of "A", "A2", "A3", … that is not in `usedInitials`. */
@@ -28,29 +61,35 @@ function createFallbackInitials(firstLetter: string, usedInitials: Set<string>):
   return initials;
 }
 
+function abbreviateFirstWord(name: string): string {
+  return name
+    .replace(/^(\p{L})\p{L}+(?=-\p{L}{2})/u, '$1')
+    .replace(/^(\p{L})\p{L}+(?= \p{L}{2})/u, '$1.');
+}
+
+function getShortName(name: string, allNames: string[]): string {
+  return sharesFirstWord(name, allNames) && !hasCollision(name, allNames, abbreviateFirstWord)
+    ? abbreviateFirstWord(name)
+    : name;
+}
+
 /** Gives each player one letter, or two when another of `players` has the same first letter. */
 export function addInitials<Named extends { name: string }>(
   players: readonly Named[],
-): (Named & { initials: string })[] {
-  const firstLetters = players.map((player) => getFirstLetter(player.name));
+): (Named & Abbreviations)[] {
+  const allNames = players.map(({ name }) => name);
+  const namesByFirstLetter = groupBy(allNames, getFirstLetter);
   const usedInitials = new Set<string>();
-  const initialsByName = new Map<string, string>();
-  // Name order, so that two players do not exchange initials between a game and a list.
-  for (const player of sortBy(players, ['name'])) {
+  // In name order, so that two players do not exchange initials between a game and a list.
+  const sortedPlayers = sortBy(players, ['name']).map((player) => {
     const firstLetter = getFirstLetter(player.name);
-    const hasCollision =
-      firstLetters.indexOf(firstLetter) !== firstLetters.lastIndexOf(firstLetter);
-    const candidates = hasCollision ? listAbbreviations(player.name) : [];
+    const similarNames = namesByFirstLetter[firstLetter] ?? [];
     const initials =
-      candidates.find((candidate) => !usedInitials.has(candidate)) ??
-      createFallbackInitials(firstLetter, usedInitials);
+      listInitialsCandidates(player.name, similarNames).find(
+        (candidate) => !usedInitials.has(candidate),
+      ) ?? createFallbackInitials(firstLetter, usedInitials);
     usedInitials.add(initials);
-    initialsByName.set(player.name, initials);
-  }
-  return players.map((player) => ({ ...player, initials: initialsByName.get(player.name) ?? '' }));
-}
-
-/** "Jean-Pierre" gives "J-Pierre", which differs from "J-Paul" even when truncated. */
-export function shortenCompoundName(name: string): string {
-  return name.replace(/^(\p{L})\p{L}+-(?=\p{L})/u, '$1-');
+    return { ...player, initials, shortName: getShortName(player.name, similarNames) };
+  });
+  return sortBy(sortedPlayers, [({ name }): number => allNames.indexOf(name)]);
 }

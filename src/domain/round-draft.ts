@@ -25,10 +25,12 @@ import {
 import type { RuleSet } from './rule-set';
 import type { PointsMode } from './settings';
 
+/** `corrected` applies only while the default lineup still equals `original`. */
+export type LineupCorrection = Record<'original' | 'corrected', Lineup>;
+
 /** The state of the round form. Stored as JSON, so a change of shape needs a migration. */
 export interface RoundDraft {
-  /** `corrected` applies only while the default lineup still equals `original`. */
-  lineupCorrection: { original: Lineup; corrected: Lineup } | null;
+  lineupCorrection: LineupCorrection | null;
   isPassed: boolean;
   takerId: PlayerId | null;
   contract: Contract | null;
@@ -112,9 +114,12 @@ export function getDraftThreshold(
   return draft.oudlers === null ? null : rules.thresholds[draft.oudlers];
 }
 
-/** "Alone" was an answer about the previous taker, so it is asked again. */
+/** The call is asked again if it was "alone", or if it named the new taker. */
 export function setDraftTaker(draft: RoundDraft, takerId: PlayerId): RoundDraft {
-  const isCallObsolete = takerId !== draft.takerId && draft.call?.partnerId === null;
+  const isCallObsolete =
+    takerId !== draft.takerId &&
+    draft.call !== null &&
+    [null, takerId].includes(draft.call.partnerId);
   return { ...draft, isPassed: false, takerId, call: isCallObsolete ? null : draft.call };
 }
 
@@ -124,20 +129,21 @@ export function setDraftPoints(draft: RoundDraft, points: PointsInput): RoundDra
   return { ...draft, points, oudlers: countedOudlers ?? draft.oudlers };
 }
 
-function hasValidLineupCorrection(
-  { lineupCorrection }: RoundDraft,
+/** `correction`, or `null` if the seats have changed since it was made. */
+export function validateLineupCorrection(
+  correction: LineupCorrection | null,
   context: DraftContext,
-): boolean {
-  return (
-    lineupCorrection !== null &&
-    isEqual(lineupCorrection.original, context.defaultLineup) &&
-    isSubset(context.seatedPlayerIds, getParticipantIds(lineupCorrection.corrected))
-  );
+): LineupCorrection | null {
+  const isValid =
+    correction !== null &&
+    isEqual(correction.original, context.defaultLineup) &&
+    isSubset(context.seatedPlayerIds, getParticipantIds(correction.corrected));
+  return isValid ? correction : null;
 }
 
 /** Clears each answer that the current players, the rules or another answer no longer allow. */
 export function reconcileDraft(draft: RoundDraft, context: DraftContext): RoundDraft {
-  const lineupCorrection = hasValidLineupCorrection(draft, context) ? draft.lineupCorrection : null;
+  const lineupCorrection = validateLineupCorrection(draft.lineupCorrection, context);
   const lineup = lineupCorrection?.corrected ?? context.defaultLineup;
   const isDealtIn = (playerId: PlayerId): boolean => lineup.dealtPlayerIds.includes(playerId);
 

@@ -1,7 +1,7 @@
 import type { Round } from './round';
 
 /** A penalty is stored among the rounds, but players neither count nor number it as one. */
-function isPlayedRound({ kind }: Round): boolean {
+export function isPlayedRound({ kind }: Pick<Round, 'kind'>): boolean {
   return kind !== 'penalty';
 }
 
@@ -9,9 +9,8 @@ export function countPlayedRounds(rounds: readonly Round[]): number {
   return rounds.filter(isPlayedRound).length;
 }
 
-/** The number of a round at `roundIndex`, which can be `rounds.length`. */
 export function getRoundNumber(rounds: readonly Round[], roundIndex: number): number {
-  return countPlayedRounds(rounds.slice(0, roundIndex)) + 1;
+  return getNextRoundNumber(rounds.slice(0, roundIndex));
 }
 
 /** A penalty gets the number of the round that it precedes. */
@@ -22,4 +21,8 @@ export function numberRounds(rounds: readonly Round[]): { round: Round; roundNum
     nextRoundNumber += isPlayedRound(round) ? 1 : 0;
     return { round, roundNumber };
   });
+}
+
+export function getNextRoundNumber(rounds: readonly Round[]): number {
+  return countPlayedRounds(rounds) + 1;
 }

@@ -36,7 +36,8 @@ export function getRemainingPlayerIds(seats: readonly Seat[]): PlayerId[] {
 }
 
 export function getPlayerStatus(seat: Seat, lineup: Lineup): PlayerStatus {
-  return lineup.deadPlayerIds.includes(seat.playerId) ? 'dead' : seat.state;
+  const isDead = seat.state === 'active' && !lineup.dealtPlayerIds.includes(seat.playerId);
+  return isDead ? 'dead' : seat.state;
 }
 
 /** The first active player after the seat of `dealerPlayerId`, which need not be active. */

@@ -52,7 +52,7 @@ test('encodeGameCsv writes a byte order mark, the header and one CRLF row per ro
     '\uFEFFround,dealer,taker,contract,partner,oudlers,points,Camille,Hugo,Inès,Léo,Margot,Noé',
     '1,Camille,Hugo,garde,Léo,2,40.5,,-104,52,-52,52,52',
     '2,Hugo,,passed,,,,0,,0,0,0,0',
-    '3,Inès,,penalty,,,,-40,10,,10,10,10',
+    ',Inès,,penalty,,,,-40,10,,10,10,10',
     '',
   ]);
 });

@@ -32,7 +32,7 @@ export function encodeGameCsv(game: Game, getProfile: GetProfile): EncodedFile {
 
   const header = [...CSV_DETAIL_COLUMNS, ...playerIds.map(getNameCell)];
   const rows = numberRounds(game.rounds).map(({ round, roundNumber }) => [
-    roundNumber,
+    round.kind === 'penalty' ? null : roundNumber,
     getNameCell(round.dealerPlayerId),
     ...getDeclarationCells(round),
     ...playerIds.map((playerId) => round.deltas[playerId] ?? null),

@@ -60,9 +60,10 @@ export function findUnlabelledTotalRow(rows: ScoreRow[], playerIds: PlayerId[]):
   if (!lastRow || earlierRows.length === 0) {
     return null;
   }
-  const { label, details, scores } = lastRow;
+  const { label, kind, details, scores } = lastRow;
   const isTotal =
     parseNumberCell(label) === null &&
+    kind === 'imported' &&
     details.takerId === null &&
     details.contract === null &&
     playerIds.every((playerId) => (scores[playerId] ?? 0) === sumColumn(earlierRows, playerId));

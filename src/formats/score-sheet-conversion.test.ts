@@ -110,3 +110,15 @@ test.each([
 ])('the row %s converts to %j', (row, expectedRound) => {
   expect(readGame(`dealer,contract,A,B,C\n${row}`).rounds).toMatchObject([expectedRound]);
 });
+
+test('a final penalty does not advance the dealer', () => {
+  const game = readGame('dealer,contract,A,B,C\nA,garde,2,-1,-1\nB,penalty,10,-20,10');
+
+  expect(game.dealerPlayerId).toBe('B');
+});
+
+test('an unnumbered final penalty that equals the column sums is not a total', () => {
+  const game = readGame('round,dealer,contract,A,B,C\n,A,penalty,10,-20,10\n,A,penalty,10,-20,10');
+
+  expect(game.rounds).toHaveLength(2);
+});

@@ -6,6 +6,7 @@ import { createPlaceholderPlayerId, type GameTransfer } from '@/domain/game-tran
 import { MAX_ACTIVE_PLAYER_COUNT, MAX_ROUND_COUNT } from '@/domain/limits';
 import type { PlayerId } from '@/domain/player';
 import { collectResults, createFailure, createSuccess, type Result } from '@/domain/result';
+import { isPlayedRound } from '@/domain/round-numbering';
 import { DEFAULT_RULE_SET } from '@/domain/rule-set';
 import { getNextDealerId, type Seat } from '@/domain/seating';
 
@@ -62,7 +63,8 @@ export function convertScoreSheet(
   const seats = createSeats(playerIds, deltaRows);
   const firstDealerId = rounds.value[0]?.dealerPlayerId;
   const lastDealerId =
-    rounds.value.at(-1)?.dealerPlayerId ?? createPlaceholderPlayerId(players.length - 1);
+    rounds.value.findLast(isPlayedRound)?.dealerPlayerId ??
+    createPlaceholderPlayerId(players.length - 1);
   const game: Game = {
     id: 'csv',
     sourceGameId: null,

@@ -78,7 +78,8 @@ export function describeRound(
     return t('tarot.allPassed');
   }
   if (round.kind === 'penalty') {
-    return `${t('tarot.penalty')}, ${getPlayer(round.penalizedPlayerId).name}`;
+    const { name } = getPlayer(round.penalizedPlayerId);
+    return `${t('tarot.penalty')}, ${t('roundEntry.penalty.summary', { name, amount: round.penaltyAmount })}`;
   }
   return compact([
     round.contract

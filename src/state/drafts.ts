@@ -46,6 +46,10 @@ export const getHasDraftAtom = memoize((gameId: GameId) =>
   }),
 );
 
+export const getLineupCorrectionAtom = memoize((gameId: GameId) =>
+  atom((get) => get(getDraftAtom(gameId))?.lineupCorrection ?? null),
+);
+
 /** Records that the database holds `draft`. */
 export const markDraftStoredAtom = atom(
   null,

@@ -78,6 +78,18 @@ test.each([
   ]);
 });
 
+test.each([
+  ['round-1', { kind: 'penaltyDeleted' }],
+  ['round-2', { kind: 'roundDeleted', roundNumber: 1 }],
+])('with a leading penalty, deleting %s records the action %j', async (roundId, expectedAction) => {
+  const game = buildGame({ rounds: [{ kind: 'penalty' }, {}] });
+  const { store } = await launchSeededApp({ games: [game] });
+
+  store.set(deleteRoundAtom, game, roundId);
+
+  expect(store.get(undoSnapshotAtom).action).toEqual(expectedAction);
+});
+
 test('undoing a game deletion stores the draft that was not yet flushed', async () => {
   app.store.set(selectDraftTakerAtom, GAME.id, 'hugo');
   app.store.set(deleteGameAtom, GAME.id);

@@ -95,3 +95,23 @@ test('latestGamePlayersAtom keeps the paused but not the archived players of the
 
   expect(store.get(latestGamePlayersAtom).map(({ id }) => id)).toEqual(['rose', 'leo', 'hugo']);
 });
+
+describe('a game whose only row is a penalty', () => {
+  const game = buildGame({ playerCount: 3, rounds: [{ kind: 'penalty' }] });
+
+  test('has roundCount=0', async () => {
+    const store = await createStore([game]);
+
+    expect(store.get(gameListAtom).games[0].roundCount).toBe(0);
+  });
+
+  test('has leaders', async () => {
+    const store = await createStore([game]);
+
+    expect(store.get(gameListAtom).games[0].players.map(({ isLeader }) => isLeader)).toEqual([
+      false,
+      true,
+      true,
+    ]);
+  });
+});

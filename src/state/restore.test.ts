@@ -190,3 +190,27 @@ test('a restored game uses the local profile of the same name', async () => {
     'local-leo': -52,
   });
 });
+
+describe('onto a CSV import of the same game', () => {
+  const deltas = { camille: 156, hugo: -52, ines: -52, leo: -52 };
+  const csvGame = buildGame({ id: 'csv-game', rounds: [{ kind: 'imported', deltas }] });
+
+  test('a restore replaces the CSV import', async () => {
+    const session = await launchSeededApp({ games: [csvGame] });
+
+    await restoreFile(session, await createBackupFile({ games: [GAME] }));
+
+    expect(listTakerPoints(session)).toEqual([[42]]);
+  });
+
+  test('a restore keeps both of two games that match the CSV import', async () => {
+    const session = await launchSeededApp({ games: [csvGame] });
+
+    await restoreFile(
+      session,
+      await createBackupFile({ games: [GAME, { ...GAME, id: 'game-2' }] }),
+    );
+
+    expect(listTakerPoints(session)).toEqual([[42], [42]]);
+  });
+});

@@ -48,7 +48,7 @@ export const planRestoreAtom = atom(
       (player) => ({ id: player.id, createdAt: player.createdAt ?? createdAt }),
     );
     const copiesByOriginalId = groupBy(games, getOriginalGameId);
-    const csvGames = selectCsvGames(get(databaseAtom)).filter(
+    let unmatchedCsvGames = selectCsvGames(get(databaseAtom)).filter(
       (game) => !(getOriginalGameId(game) in copiesByOriginalId),
     );
     const pairingsById = await mapInBatches(
@@ -59,10 +59,14 @@ export const planRestoreAtom = atom(
           copies.map((game) => applyResolvedProfiles(game, profiles)),
         ),
     );
-    const pairings = await mapInBatches(pairingsById.flat(), ({ incomingGame, match }) => ({
-      incomingGame,
-      match: match ?? matchCsvCopy(csvGames, incomingGame),
-    }));
+    const pairings = await mapInBatches(
+      pairingsById.flat(),
+      ({ incomingGame, match: matchById }) => {
+        const match = matchById ?? matchCsvCopy(unmatchedCsvGames, incomingGame);
+        unmatchedCsvGames = unmatchedCsvGames.filter((game) => game !== match?.localGame);
+        return { incomingGame, match };
+      },
+    );
     return { createdAt, settings, newProfiles: profiles.newProfiles, pairings };
   },
 );

@@ -22,20 +22,25 @@ export type RoundTarget = { mode: 'append' } | { mode: 'edit' | 'insert'; roundI
 
 type RoundActionResult = ActionResult<void, RoundError | GameNotFoundError>;
 
+const UNDO_KINDS = {
+  append: { round: 'roundSaved', penalty: 'penaltySaved' },
+  insert: { round: 'roundSaved', penalty: 'penaltySaved' },
+  edit: { round: 'roundEdited', penalty: 'penaltyEdited' },
+  delete: { round: 'roundDeleted', penalty: 'penaltyDeleted' },
+} as const;
+
+/** `roundId` is `null` for an appended round. */
 function createUndoableAction(
   game: Game,
-  target: RoundTarget,
-  roundKind: RoundInput['kind'] | undefined,
-  change: 'Saved' | 'Edited' | 'Deleted',
+  operation: keyof typeof UNDO_KINDS,
+  roundId: RoundId | null,
+  isPenalty: boolean,
 ): UndoableAction {
-  if (roundKind === 'penalty') {
-    return { kind: `penalty${change}` };
-  }
   const roundIndex =
-    target.mode === 'append'
-      ? game.rounds.length
-      : game.rounds.findIndex(({ id }) => id === target.roundId);
-  return { kind: `round${change}`, roundNumber: getRoundNumber(game.rounds, roundIndex) };
+    roundId === null ? game.rounds.length : game.rounds.findIndex(({ id }) => id === roundId);
+  return isPenalty
+    ? { kind: UNDO_KINDS[operation].penalty }
+    : { kind: UNDO_KINDS[operation].round, roundNumber: getRoundNumber(game.rounds, roundIndex) };
 }
 
 function applyRoundInput(
@@ -60,16 +65,13 @@ export const saveRoundAtom = atom(
     if (!transition.ok) {
       return transition;
     }
+    const roundId = target.mode === 'append' ? null : target.roundId;
+    const isPenalty = input.kind === 'penalty';
     // A penalty has its own form, so the draft of the round in progress outlives it.
-    const consumesDraft = target.mode === 'append' && input.kind !== 'penalty';
+    const consumesDraft = target.mode === 'append' && !isPenalty;
     return set(updateGameAtom, transition.value, {
       draft: consumesDraft ? null : undefined,
-      undoableAction: createUndoableAction(
-        game,
-        target,
-        input.kind,
-        target.mode === 'edit' ? 'Edited' : 'Saved',
-      ),
+      undoableAction: createUndoableAction(game, target.mode, roundId, isPenalty),
     });
   },
 );
@@ -81,13 +83,9 @@ export const deleteRoundAtom = atom(
     if (!transition.ok) {
       return transition;
     }
+    const isPenalty = findRound(game, roundId)?.round.kind === 'penalty';
     return set(updateGameAtom, transition.value, {
-      undoableAction: createUndoableAction(
-        game,
-        { mode: 'edit', roundId },
-        findRound(game, roundId)?.round.kind,
-        'Deleted',
-      ),
+      undoableAction: createUndoableAction(game, 'delete', roundId, isPenalty),
     });
   },
 );

@@ -160,8 +160,8 @@ describe('overview', () => {
       'bestGameId',
       { camille: 'tied', hugo: 'imported', ines: 'evening', leo: 'evening', margot: 'evening' },
     ],
-  ])('%s of each player', async (metricName, expectedFigures) => {
-    expect(getMetricByPlayerId(await queryStatistics(), metricName)).toEqual(expectedFigures);
+  ])('%s of each player', async (metricName, expectedValues) => {
+    expect(getMetricByPlayerId(await queryStatistics(), metricName)).toEqual(expectedValues);
   });
 
   test('the leader of an unfinished game has no win or final score', async () => {
@@ -462,10 +462,10 @@ describe('a finished game that ends after midnight, with its winner paused', () 
     ['2027-01-09', 'winCount', { camille: 0, hugo: 0, ines: 0, leo: 0 }],
     ['2027-01-10', 'winCount', { camille: 0, hugo: 0, ines: 0, leo: 1 }],
     ['2027-01-10', 'averageFinalScore', { camille: 50, hugo: -100, ines: -100, leo: 150 }],
-  ])('on %s has the %s %j', async (day, metricName, expectedFigures) => {
+  ])('on %s has the %s %j', async (day, metricName, expectedValues) => {
     const statistics = await queryStatistics({ games: [game], period: buildPeriod(day) });
 
-    expect(getMetricByPlayerId(statistics, metricName)).toEqual(expectedFigures);
+    expect(getMetricByPlayerId(statistics, metricName)).toEqual(expectedValues);
   });
 });
 

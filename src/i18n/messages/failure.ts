@@ -46,7 +46,7 @@ export const failure = defineMessages({
         'Vos parties viennent d’une version plus récente. Elles sont intactes et s’ouvriront après la mise à jour.',
     },
     migrationFailed: {
-      title: 'La mise à jour n’a pas abouti',
+      title: 'Mise à jour inachevée',
       message:
         'Vos parties sont intactes. Vérifiez qu’il reste de la place sur le téléphone, puis réessayez.',
     },

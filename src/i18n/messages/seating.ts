@@ -39,7 +39,7 @@ export const seating = defineMessages({
     confirm: 'Confirm',
     draftQuestion: 'You have started entering round {{roundNumber}}. When does this change apply?',
     draftNotice:
-      'This change also applies to round {{roundNumber}}, which you have started entering.',
+      'This change also applies to round {{roundNumber}}, which you have started entering. If it is already played, save it first.',
     changeStarts: {
       thisRound: 'From round {{roundNumber}}',
       nextRound: 'After round {{roundNumber}}',
@@ -109,7 +109,8 @@ export const seating = defineMessages({
     confirm: 'Confirmer',
     draftQuestion:
       'La donne {{roundNumber}} est en cours de saisie. Quand appliquer ce changement ?',
-    draftNotice: 'Ce changement vaut aussi pour la donne {{roundNumber}}, en cours de saisie.',
+    draftNotice:
+      'Ce changement vaut aussi pour la donne {{roundNumber}}, en cours de saisie. Si elle est déjà jouée, enregistrez-la d’abord.',
     changeStarts: {
       thisRound: 'Dès la donne {{roundNumber}}',
       nextRound: 'Après la donne {{roundNumber}}',

@@ -145,7 +145,7 @@ export const stats = defineMessages({
     contractDistribution: 'Contrats joués',
     records: 'Records de la table',
     bestGame: 'Meilleur score final',
-    longestGame: 'Record de donnes jouées',
+    longestGame: 'Record de donnes',
     locked: {
       contracts: {
         title: 'Contrats',

@@ -38,6 +38,7 @@ export const transfer = defineMessages({
       totalRow: 'Row {{rowNumber}} holds the totals, so it is not counted as a round.',
       identical: 'This game is already on this phone.',
       csvOriginal: 'This game is on this phone from a CSV. Updating it restores its details.',
+      extension_zero: 'This game is already on this phone, without its latest penalties.',
       extension_one: 'This game is already on this phone, with {{count}} round fewer.',
       extension_other: 'This game is already on this phone, with {{count}} rounds fewer.',
       different:
@@ -83,7 +84,7 @@ export const transfer = defineMessages({
       dense: 'Ce code est dense. S’il se scanne mal, envoyez le fichier.',
       tooLarge: 'Envoyez-la plutôt en fichier. L’autre téléphone l’ouvre depuis Importer.',
       send: 'Envoyer le code',
-      sendFile: 'Envoyer le fichier de la partie',
+      sendFile: 'Envoyer le fichier',
     },
     import: {
       title: 'Importer une partie',
@@ -113,6 +114,7 @@ export const transfer = defineMessages({
       identical: 'Cette partie est déjà sur ce téléphone.',
       csvOriginal:
         'Cette partie a déjà été importée d’un CSV. La mise à jour lui rend tous ses détails.',
+      extension_zero: 'Cette partie est déjà sur ce téléphone, sans ses dernières pénalités.',
       extension_one: 'Cette partie est déjà sur ce téléphone, avec {{count}} donne de moins.',
       extension_other: 'Cette partie est déjà sur ce téléphone, avec {{count}} donnes de moins.',
       different:

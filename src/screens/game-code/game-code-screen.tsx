@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Banner } from '@/components/banner';
-import { Button } from '@/components/button';
+import { Button, ButtonGroup, type ButtonProps } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Footer } from '@/components/footer';
 import { Box } from '@/components/primitives';
@@ -37,6 +37,16 @@ function GameCode({ game }: GameProps): ReactElement {
   const code = encodeGameCode(game, getPlayer);
   const isDense = code.ok && code.value.length > DENSE_CODE_BYTE_COUNT;
   const hasAvatarRow = useWindowDimensions().height >= AVATAR_ROW_MIN_WINDOW_HEIGHT && !isDense;
+  const fileButtonProps: ButtonProps = {
+    label: t('transfer.code.sendFile'),
+    onPress: shareGameFile,
+  };
+  const codeButtonProps: ButtonProps = {
+    label: t('transfer.code.send'),
+    variant: 'secondary',
+    onPress: () => runShare('image', () => shareImage(game, getImageSource())),
+  };
+
   return (
     <Screen>
       <ScreenHeader title={t('transfer.code.title')} />
@@ -62,19 +72,19 @@ function GameCode({ game }: GameProps): ReactElement {
         {isDense && <Banner message={t('transfer.code.dense')} />}
       </ScrollContent>
       <Footer>
-        {(isDense || !code.ok) && (
-          <Button label={t('transfer.code.sendFile')} icon={FileUp} onPress={shareGameFile} />
+        {!code.ok && (
+          <>
+            <Button {...fileButtonProps} icon={FileUp} />
+            <Button {...csvButtonProps} />
+          </>
         )}
-        {code.ok ? (
-          <Button
-            label={t('transfer.code.send')}
-            icon={Share}
-            variant="secondary"
-            onPress={() => runShare('image', () => shareImage(game, getImageSource()))}
-          />
-        ) : (
-          <Button {...csvButtonProps} />
+        {isDense && (
+          <ButtonGroup>
+            <Button {...codeButtonProps} isCompact flexGrow={1} />
+            <Button {...fileButtonProps} isCompact flexGrow={1} />
+          </ButtonGroup>
         )}
+        {code.ok && !isDense && <Button {...codeButtonProps} icon={Share} />}
       </Footer>
     </Screen>
   );

@@ -84,9 +84,9 @@ export function CurrentGameCard({ game, onOpenMenu }: GameItemProps): ReactEleme
               variant="caption"
               color="onHeaderMuted"
               marginTop="xs"
-              {...getFittedNameProps(player.name)}
+              {...getFittedNameProps(player.shortName)}
             >
-              {player.name}
+              {player.shortName}
             </Text>
             <ScoreText
               score={player.total}

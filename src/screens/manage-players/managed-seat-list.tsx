@@ -63,7 +63,7 @@ export function ManagedSeatList({
         title: t('seating.makeDealer'),
         icon: Layers,
         isHidden: !isActive || player.id === game.dealerPlayerId,
-        onPress: () => onTransition(setDealer(game, player.id)),
+        onPress: () => onTransition(setDealer(game, player.id), player.id),
       },
       {
         title: t('seating.pause'),

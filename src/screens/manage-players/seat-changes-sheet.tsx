@@ -1,4 +1,3 @@
-import { isEqual } from 'es-toolkit/predicate';
 import { useAtomValue } from 'jotai';
 import Layers from 'lucide-react-native/icons/layers';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
@@ -12,9 +11,9 @@ import { ConfirmSheet } from '@/components/confirm-sheet';
 import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
 import { type Game, getNextLineup } from '@/domain/game';
-import { preserveDraftLineup } from '@/domain/game-draft';
+import { getDraftAlternatives } from '@/domain/game-draft';
 import type { RoundDraft } from '@/domain/round-draft';
-import { countPlayedRounds } from '@/domain/round-numbering';
+import { getNextRoundNumber } from '@/domain/round-numbering';
 import { getActivePlayerIds, getNextDealerId } from '@/domain/seating';
 import { describeDeadPlayers } from '@/i18n/descriptions';
 import { joinNames } from '@/i18n/formatters';
@@ -66,30 +65,29 @@ export function SeatChangesSheet({
   const draft = useAtomValue(getDraftAtom(game.id));
   const hasDraft = useAtomValue(getHasDraftAtom(game.id));
   const [changeStart, setChangeStart] = useState<(typeof CHANGE_STARTS)[number]>();
-  const roundNumber = countPlayedRounds(game.rounds) + 1;
+  const roundNumber = getNextRoundNumber(game.rounds);
 
-  const affectsDraft = hasDraft && !isEqual(getNextLineup(game), getNextLineup(stagedGame));
-  const preservedDraft =
-    affectsDraft && draft ? preserveDraftLineup(draft, game, stagedGame) : null;
-  const newDraft = preservedDraft && changeStart === 'nextRound' ? preservedDraft : undefined;
+  const alternatives = hasDraft && draft ? getDraftAlternatives(draft, game, stagedGame) : null;
+  const needsChoice = Boolean(alternatives?.nextRound);
+  const newDraft = alternatives?.[changeStart ?? 'thisRound'] ?? undefined;
   const draftDealerId = newDraft?.lineupCorrection?.corrected.dealerPlayerId;
 
   return (
     <ConfirmSheet
       title={t('seating.confirmTitle')}
       confirmLabel={t('seating.confirm')}
-      isConfirmDisabled={preservedDraft !== null && changeStart === undefined}
+      isConfirmDisabled={needsChoice && changeStart === undefined}
       onConfirm={() => onConfirm(newDraft)}
       onClose={onClose}
     >
-      {affectsDraft && (
+      {alternatives && (
         <Banner
-          message={t(preservedDraft ? 'seating.draftQuestion' : 'seating.draftNotice', {
+          message={t(needsChoice ? 'seating.draftQuestion' : 'seating.draftNotice', {
             roundNumber,
           })}
         />
       )}
-      {preservedDraft && (
+      {needsChoice && (
         <ChoiceList
           choices={CHANGE_STARTS.map((value) => ({
             value,

@@ -2,10 +2,13 @@ import { isEqual } from 'es-toolkit/predicate';
 import { useState } from 'react';
 
 import type { Game } from '@/domain/game';
-import { type SeatError, setDealer } from '@/domain/game-seats';
+import { type SeatError } from '@/domain/game-seats';
+import type { PlayerId } from '@/domain/player';
 import { getResultError, type Result } from '@/domain/result';
+import { getSeatedPlayerIds, resolveActiveDealerId } from '@/domain/seating';
 
-export type StageTransition = (transition: Result<Game, SeatError>) => void;
+/** `dealerId` is given when the transition is the user's choice of dealer. */
+export type StageTransition = (transition: Result<Game, SeatError>, dealerId?: PlayerId) => void;
 
 interface StagedGame {
   stagedGame: Game;
@@ -23,11 +26,10 @@ export function useStagedGame(game: Game): StagedGame {
   // Pausing the dealer passes the deal on. Resuming them before the confirmation gives it back.
   const [chosenDealerId, setChosenDealerId] = useState(game.dealerPlayerId);
 
-  const stageGame = (newGame: Game): void => {
-    const isDealerChoice = newGame.seats === stagedGame.seats;
-    const dealerId = isDealerChoice ? newGame.dealerPlayerId : chosenDealerId;
-    const dealerChange = setDealer(newGame, dealerId);
-    const nextGame = dealerChange.ok ? dealerChange.value : newGame;
+  const stageGame = (newGame: Game, dealerId: PlayerId): void => {
+    const nextGame = getSeatedPlayerIds(newGame.seats).includes(dealerId)
+      ? { ...newGame, dealerPlayerId: resolveActiveDealerId(newGame.seats, dealerId) }
+      : newGame;
     setChosenDealerId(dealerId);
     setChangedGame(isEqual(nextGame, game) ? null : nextGame);
   };
@@ -36,10 +38,10 @@ export function useStagedGame(game: Game): StagedGame {
     stagedGame,
     hasChanges: changedGame !== null,
     error,
-    stageTransition: (transition) => {
+    stageTransition: (transition, dealerId = chosenDealerId) => {
       setError(getResultError(transition));
       if (transition.ok) {
-        stageGame(transition.value);
+        stageGame(transition.value, dealerId);
       }
     },
   };

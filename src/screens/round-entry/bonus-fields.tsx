@@ -6,7 +6,7 @@ import { OptionGroup } from '@/components/option-group';
 import { Text } from '@/components/primitives';
 import { Section } from '@/components/section';
 import { getDealFormat } from '@/domain/deck';
-import type { Player } from '@/domain/player';
+import type { PlayerWithInitials } from '@/domain/player-initials';
 import {
   allowsSecondPoignee,
   type Bonuses,
@@ -18,7 +18,7 @@ import {
 import { MisereField } from './misere-field';
 
 interface BonusFieldsProps {
-  players: Player[];
+  players: PlayerWithInitials[];
   bonuses: Bonuses;
   allowsMisere: boolean;
   /** Adds the second poignée, the chelem by the defence and the double Misère. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createPlayerOption, OptionGroup } from '@/components/option-group';
-import type { Player } from '@/domain/player';
+import type { PlayerWithInitials } from '@/domain/player-initials';
 import { OUDLER_COUNTS } from '@/domain/round';
 import {
   type DraftContext,
@@ -24,7 +24,7 @@ export function TakerStep({
   players,
   takerId,
   onUpdateDraft,
-}: StepProps<'takerId'> & { players: Player[] }): ReactElement {
+}: StepProps<'takerId'> & { players: PlayerWithInitials[] }): ReactElement {
   const { t } = useTranslation();
   return (
     <OptionGroup
@@ -64,7 +64,7 @@ export function PartnerStep({
   takerId,
   call,
   onUpdateDraft,
-}: StepProps<'takerId' | 'call'> & { players: Player[] }): ReactElement {
+}: StepProps<'takerId' | 'call'> & { players: PlayerWithInitials[] }): ReactElement {
   const { t } = useTranslation();
   return (
     <OptionGroup

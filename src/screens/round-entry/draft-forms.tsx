@@ -14,7 +14,12 @@ import {
   type PassedRoundInput,
   type RoundMetadata,
 } from '@/domain/round';
-import { createDraftFromRound, createEmptyDraft, isDraftEmpty } from '@/domain/round-draft';
+import {
+  createDraftFromRound,
+  createEmptyDraft,
+  isDraftEmpty,
+  reconcileDraft,
+} from '@/domain/round-draft';
 import { getDraftAtom, getHasDraftAtom, updateDraftAtom } from '@/state/drafts';
 import { settingsAtom } from '@/state/settings';
 
@@ -30,18 +35,28 @@ export function NextRoundForm({ entry }: { entry: RoundEntry }): ReactElement {
   const updateDraft = useSetAtom(updateDraftAtom);
   const hasDraft = useAtomValue(getHasDraftAtom(game.id));
   const [isResumed, setIsResumed] = useState(hasDraft);
+  const context = createDraftContext(game);
+  const [hasLostAnswers] = useState(
+    () => storedDraft !== null && !isEqual(reconcileDraft(storedDraft, context), storedDraft),
+  );
   const clearDraft = (): void => {
-    updateDraft(game.id, ({ takerId }) => ({ ...createEmptyDraft(pointsMode), takerId }));
+    updateDraft(game.id, ({ takerId, lineupCorrection }) => ({
+      ...createEmptyDraft(pointsMode),
+      takerId,
+      lineupCorrection,
+    }));
     setIsResumed(false);
   };
   return (
     <RoundForm
       entry={entry}
-      context={createDraftContext(game)}
+      context={context}
       rawDraft={storedDraft ?? createEmptyDraft(pointsMode)}
       onUpdateRawDraft={(getNextDraft) => updateDraft(game.id, getNextDraft)}
       hasUnsavedChanges={false}
-      notice={isResumed && <ResumedDraftNotice onClear={clearDraft} />}
+      notice={
+        isResumed && <ResumedDraftNotice hasLostAnswers={hasLostAnswers} onClear={clearDraft} />
+      }
     />
   );
 }

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 
 import { createPlayerOption, OptionGrid } from '@/components/option-group';
 import { Section } from '@/components/section';
-import type { Player, PlayerId } from '@/domain/player';
+import type { PlayerId } from '@/domain/player';
+import type { PlayerWithInitials } from '@/domain/player-initials';
 
 interface MisereFieldProps {
   label: string;
-  players: Player[];
+  players: PlayerWithInitials[];
   miseres: PlayerId[];
   /** A player is checked when they occur exactly this many times in `miseres`. */
   misereCount: 1 | 2;

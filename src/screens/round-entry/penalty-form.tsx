@@ -10,7 +10,7 @@ import { Box, Text } from '@/components/primitives';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScrollContent } from '@/components/scroll-content';
-import { getCurrentRules, getNextLineup } from '@/domain/game';
+import { getCurrentRules } from '@/domain/game';
 import { applyKeypadKey, createKeypadValue, parseKeypadValue } from '@/domain/keypad-value';
 import { MAX_PENALTY_AMOUNT } from '@/domain/limits';
 import { createFailure, createSuccess, type Result } from '@/domain/result';
@@ -20,6 +20,7 @@ import { calculateRoundDeltas } from '@/domain/scoring';
 import { describeLineup } from '@/i18n/descriptions';
 import type { DisplayableError } from '@/i18n/error-message';
 
+import { useNextLineup } from '../shared/use-next-lineup';
 import { LineupSheet } from './lineup-sheet';
 import type { RoundEntry } from './round-entry';
 import { RoundMenuButton } from './round-menu-button';
@@ -42,7 +43,8 @@ export function PenaltyForm({ entry, round }: PenaltyFormProps): ReactElement {
   const initialAmount = round?.penaltyAmount ?? DEFAULT_PENALTY_AMOUNT;
   const [penalizedPlayerId, setPenalizedPlayerId] = useState(initialPlayerId);
   const [keypadValue, setKeypadValue] = useState(() => createKeypadValue(initialAmount));
-  const [initialLineup] = useState(() => (round ? getLineup(round) : getNextLineup(entry.game)));
+  const nextLineup = useNextLineup(entry.game);
+  const [initialLineup] = useState(round ? getLineup(round) : nextLineup);
   const [lineup, setLineup] = useState(initialLineup);
   const [isCorrectingLineup, setIsCorrectingLineup] = useState(false);
   const penaltyAmount = parseKeypadValue(keypadValue);

@@ -4,20 +4,31 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { Box, Text } from '@/components/primitives';
+import { TONE_COLORS } from '@/components/tone';
 
-export function ResumedDraftNotice({ onClear }: { onClear: () => void }): ReactElement {
+interface ResumedDraftNoticeProps {
+  /** The seats or the rules have changed, and no longer allow an answer of the draft. */
+  hasLostAnswers: boolean;
+  onClear: () => void;
+}
+
+export function ResumedDraftNotice({
+  hasLostAnswers,
+  onClear,
+}: ResumedDraftNoticeProps): ReactElement {
   const { t } = useTranslation();
+  const { background, foreground } = TONE_COLORS[hasLostAnswers ? 'negative' : 'highlight'];
   return (
     <Box
       flexDirection="row"
       alignItems="center"
       paddingLeft="m"
       borderRadius="option"
-      backgroundColor="highlightContainer"
+      backgroundColor={background}
     >
       <Box flex={1}>
-        <Text variant="sectionLabel" color="highlightText" maxFontSizeMultiplier={1.4}>
-          {t('roundEntry.resumedDraft')}
+        <Text variant="sectionLabel" color={foreground} maxFontSizeMultiplier={1.4}>
+          {t(hasLostAnswers ? 'roundEntry.changedDraft' : 'roundEntry.resumedDraft')}
         </Text>
       </Box>
       <Button

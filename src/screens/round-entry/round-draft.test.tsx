@@ -5,6 +5,7 @@ import { getPreviewLabels } from '@test/round-entry-queries';
 import { openRound } from '@test/scoreboard-actions';
 import {
   getCheckedOptionLabels,
+  getControl,
   getDisplayedTotals,
   getHeaderLabels,
   getRoundSentences,
@@ -139,6 +140,33 @@ describe('seat changes', () => {
     await pressButton('Continue round');
 
     expect(screen.getByRole('status')).toHaveTextContent('Choose the taker');
+  });
+
+  test('a draft whose taker was paused shows that the table has changed', async () => {
+    await pressButton('Pause Hugo');
+    await applySeatChanges('From round 1');
+
+    await pressButton('Continue round');
+
+    expect(screen.getByText('The table has changed: check this round')).toBeVisible();
+  });
+
+  test('the scoreboard shows the dealer of the draft until it is saved', async () => {
+    await pressButton('Pause Camille');
+
+    await applySeatChanges('After round 1');
+
+    expect(getHeaderLabels()[0]).toBe('Camille, 0, Dealer, Paused');
+  });
+
+  test('Start over keeps the players of the draft', async () => {
+    await pressButton('Pause Léo');
+    await applySeatChanges('After round 1');
+    await pressButton('Continue round');
+
+    await pressButton('Start over');
+
+    expect(getControl('radio', 'Taker, Léo')).toBeVisible();
   });
 
   test('a draft whose taker was paused keeps its other fields', async () => {

@@ -11,7 +11,7 @@ import { ScoreText } from '@/components/score-text';
 import { useContentWidth } from '@/components/use-content-width';
 import { useHasLargeText } from '@/components/use-has-large-text';
 import { useAnnouncement } from '@/components/use-screen-reader';
-import type { Player } from '@/domain/player';
+import type { PlayerWithInitials } from '@/domain/player-initials';
 import type { Result } from '@/domain/result';
 import type { Deltas, RoundInput } from '@/domain/round';
 import { type DisplayableError, getErrorMessage } from '@/i18n/error-message';
@@ -28,7 +28,13 @@ export interface RoundPreview {
   hint?: string;
 }
 
-function DeltaColumns({ players, deltas }: { players: Player[]; deltas: Deltas }): ReactElement {
+function DeltaColumns({
+  players,
+  deltas,
+}: {
+  players: PlayerWithInitials[];
+  deltas: Deltas;
+}): ReactElement {
   const columnWidth = (useContentWidth() - 2 * SPACING.l) / players.length;
   const fontSize = fitFontSize(
     [0, ...Object.values(deltas)].map(formatScore),
@@ -37,7 +43,7 @@ function DeltaColumns({ players, deltas }: { players: Player[]; deltas: Deltas }
   );
   return (
     <Box flexDirection="row">
-      {players.map(({ id, name }) => {
+      {players.map(({ id, name, shortName }) => {
         const delta = deltas[id];
         return (
           <Box
@@ -50,8 +56,8 @@ function DeltaColumns({ players, deltas }: { players: Player[]; deltas: Deltas }
             paddingHorizontal="xxs"
             alignItems="center"
           >
-            <Text variant="small" {...getFittedNameProps(name)}>
-              {name}
+            <Text variant="small" {...getFittedNameProps(shortName)}>
+              {shortName}
             </Text>
             {delta === undefined ? (
               <Text color="textMuted" {...FITTED_TEXT_PROPS}>
@@ -68,7 +74,7 @@ function DeltaColumns({ players, deltas }: { players: Player[]; deltas: Deltas }
 }
 
 interface SaveFooterProps {
-  players: Player[];
+  players: PlayerWithInitials[];
   /** A failure turns Save off and is shown in place of the summary. */
   preview: Result<RoundPreview, DisplayableError>;
   submission: RoundSubmission;

@@ -3,14 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Box, Text } from '@/components/primitives';
-import { type Game, getCurrentRules, getNextLineup } from '@/domain/game';
+import { type Game, getCurrentRules } from '@/domain/game';
 import type { GetPlayer } from '@/domain/player-lookup';
 import { calculatePousseMultiplier } from '@/domain/pousse';
-import { countPlayedRounds } from '@/domain/round-numbering';
+import { getNextRoundNumber } from '@/domain/round-numbering';
 import { describeDeadPlayers, describeRoundCount } from '@/i18n/descriptions';
 import { MIN_TOUCH_SIZE } from '@/theme/theme';
 
 import { UndoSnackbar, useRecentUndoSnapshot } from '../shared/undo-snackbar';
+import { useNextLineup } from '../shared/use-next-lineup';
 
 /** The Undo snackbar takes this line's position and repeats its text, so it hides no score. */
 export function NextRoundStatus({
@@ -22,18 +23,19 @@ export function NextRoundStatus({
 }): ReactElement {
   const { t } = useTranslation();
   const undoSnapshot = useRecentUndoSnapshot();
+  const lineup = useNextLineup(game);
   const isFinished = game.status === 'finished';
   const pousseMultiplier = calculatePousseMultiplier(
     game.rounds,
     game.rounds.length,
     getCurrentRules(game),
   );
-  const dealerText = t('tarot.dealerDeals', { name: getPlayer(game.dealerPlayerId).name });
+  const dealerText = t('tarot.dealerDeals', { name: getPlayer(lineup.dealerPlayerId).name });
   const pousseText =
     pousseMultiplier > 1
       ? t('scoreboard.pousseMultiplier', { multiplier: pousseMultiplier })
       : null;
-  const deadPlayersText = describeDeadPlayers(t, getNextLineup(game).deadPlayerIds, getPlayer);
+  const deadPlayersText = describeDeadPlayers(t, lineup.deadPlayerIds, getPlayer);
 
   if (undoSnapshot?.game.id === game.id) {
     const detail = compact([dealerText, pousseText, deadPlayersText]).join(' · ');
@@ -53,7 +55,7 @@ export function NextRoundStatus({
       ) : (
         <>
           <Text {...textProps}>
-            {t('common.roundNumber', { roundNumber: countPlayedRounds(game.rounds) + 1 })} ·{' '}
+            {t('common.roundNumber', { roundNumber: getNextRoundNumber(game.rounds) })} ·{' '}
             <Text variant="sectionLabel" color="text">
               {dealerText}
             </Text>

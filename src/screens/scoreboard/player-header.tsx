@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/avatar';
-import { estimateTextWidth } from '@/components/font-fitting';
 import { playSelectionHaptic } from '@/components/haptics';
 import { getFittedNameProps, Text } from '@/components/primitives';
 import { Touchable } from '@/components/touchable';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
 import type { GameId } from '@/domain/game';
-import { type PlayerWithInitials, shortenCompoundName } from '@/domain/player-initials';
+import { type PlayerWithInitials } from '@/domain/player-initials';
 import type { PlayerStatus } from '@/domain/seating';
 import { formatScore } from '@/i18n/formatters';
 import { selectDraftTakerAtom } from '@/state/drafts';
@@ -57,11 +56,6 @@ export function PlayerHeader({
     status !== 'active' && t(`tarot.playerStatus.${status}`),
   ]).join(', ');
 
-  const visibleName =
-    estimateTextWidth(player.name, nameFontSize) > layout.columnWidth
-      ? shortenCompoundName(player.name)
-      : player.name;
-
   const handlePress = (): void => {
     playSelectionHaptic();
     if (canTake) {
@@ -92,10 +86,10 @@ export function PlayerHeader({
         fontSize={nameFontSize}
         marginTop="xs"
         textDecorationLine={status === 'removed' ? 'line-through' : 'none'}
-        {...getFittedNameProps(visibleName)}
+        {...getFittedNameProps(player.shortName)}
         allowFontScaling={false}
       >
-        {visibleName}
+        {player.shortName}
       </Text>
       <RollingTotal
         total={total}

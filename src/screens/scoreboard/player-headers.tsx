@@ -6,12 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { fitFontSize } from '@/components/font-fitting';
 import { Icon } from '@/components/icon';
 import { Box } from '@/components/primitives';
-import { type Game, getNextLineup } from '@/domain/game';
+import { type Game } from '@/domain/game';
 import { calculateTotals, getLeaderIds } from '@/domain/ranking';
 import { getPlayerStatus } from '@/domain/seating';
 import { formatScore } from '@/i18n/formatters';
 import { settingsAtom } from '@/state/settings';
 
+import { useNextLineup } from '../shared/use-next-lineup';
 import { PlayerHeader } from './player-header';
 import type { ScoreboardGrid } from './use-scoreboard-grid';
 
@@ -40,7 +41,7 @@ export function PlayerHeaders({ game, grid }: { game: Game; grid: ScoreboardGrid
   const { columnSeats, getPlayer, layout } = grid;
   const { columnWidth, textScale } = layout;
   const isInProgress = game.status === 'inProgress';
-  const lineup = getNextLineup(game);
+  const lineup = useNextLineup(game);
   const totals = calculateTotals({ seats: columnSeats, rounds: game.rounds });
   const leaderIds = getLeaderIds(totals, game.rounds.length);
   const totalFontSize = fitFontSize(
@@ -51,14 +52,11 @@ export function PlayerHeaders({ game, grid }: { game: Game; grid: ScoreboardGrid
       max: (layout.labelStyle === 'stacked' ? 18 : 24) * textScale,
     },
   );
-  const nameFontSize = fitFontSize(
-    columnSeats.map(({ playerId }) => getPlayer(playerId).name),
-    columnWidth - 2,
-    {
-      min: 10 * textScale,
-      max: 13 * textScale,
-    },
-  );
+  const names = columnSeats.map(({ playerId }) => getPlayer(playerId).shortName);
+  const nameFontSize = fitFontSize(names, columnWidth - 2, {
+    min: 10 * textScale,
+    max: 13 * textScale,
+  });
 
   return (
     <Box
@@ -73,10 +71,11 @@ export function PlayerHeaders({ game, grid }: { game: Game; grid: ScoreboardGrid
           gameId={game.id}
           isGameFinished={!isInProgress}
           player={getPlayer(seat.playerId)}
+
           status={isInProgress ? getPlayerStatus(seat, lineup) : seat.state}
           total={totals[columnIndex]?.total ?? 0}
           isLeader={leaderIds.includes(seat.playerId)}
-          isDealer={isInProgress && seat.playerId === game.dealerPlayerId}
+          isDealer={isInProgress && seat.playerId === lineup.dealerPlayerId}
           layout={layout}
           nameFontSize={nameFontSize}
           totalFontSize={totalFontSize}

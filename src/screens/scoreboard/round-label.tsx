@@ -64,7 +64,7 @@ export function RoundLabel({
   const isStacked = labelStyle === 'stacked';
   const textProps = { allowFontScaling: false, numberOfLines: 1 };
   const bonusMark = hasBonus && (
-    <Text color="highlightText" fontSize={9 * textScale} allowFontScaling={false}>
+    <Text color="cardTrim" fontSize={10 * textScale} allowFontScaling={false}>
       ★
     </Text>
   );
@@ -94,11 +94,11 @@ export function RoundLabel({
       {labelStyle === 'full' ? (
         <Box flex={1}>
           <Text variant="label" fontSize={12.5 * textScale} {...textProps}>
-            {title} {bonusMark}
+            {title}
           </Text>
           {margin !== undefined && (
             <Text variant="small" color={foreground} fontSize={11 * textScale} {...textProps}>
-              {margin}
+              {margin} {bonusMark}
             </Text>
           )}
         </Box>

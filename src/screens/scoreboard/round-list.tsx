@@ -56,6 +56,7 @@ export function RoundList({ game, grid }: { game: Game; grid: ScoreboardGrid }):
         round={row.round}
         roundNumber={row.roundNumber}
         scores={row.scores}
+        showsRunningTotals={scoreboardMode === 'runningTotals'}
         rules={getRoundRules(game, row.round)}
         grid={grid}
         isHighlighted={row.key === highlightedRoundId}

@@ -23,6 +23,7 @@ interface RoundRowProps {
   roundNumber: number;
   /** The round's deltas, or the running totals after it. */
   scores: RowScores;
+  showsRunningTotals: boolean;
   rules: RuleSet;
   grid: ScoreboardGrid;
   isHighlighted: boolean;
@@ -51,6 +52,7 @@ export const RoundRow = memo(function RoundRow({
   round,
   roundNumber,
   scores,
+  showsRunningTotals,
   rules,
   grid,
   isHighlighted,
@@ -95,7 +97,7 @@ export const RoundRow = memo(function RoundRow({
           key={playerId}
           cellRole={getCellRole(round, playerId)}
           score={scores[playerId] ?? 0}
-          delta={round.deltas[playerId] ?? 0}
+          isRunningTotal={showsRunningTotals}
 
           width={layout.columnWidth}
           fontSize={fontSize}

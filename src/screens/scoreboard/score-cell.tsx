@@ -14,9 +14,9 @@ export type CellRole = 'taker' | 'partner' | 'other' | 'dead' | 'absent';
 
 interface ScoreCellProps {
   cellRole: CellRole;
-  /** `delta`, or a running total. */
   score: number;
-  delta: number;
+  /** The sign of a running total says nothing about the round, so it has no colour. */
+  isRunningTotal: boolean;
   width: number;
   fontSize: number;
 }
@@ -41,7 +41,7 @@ export function getCellFontSize(
 export function ScoreCell({
   cellRole,
   score,
-  delta,
+  isRunningTotal,
   width,
   fontSize,
 }: ScoreCellProps): ReactElement {
@@ -56,7 +56,7 @@ export function ScoreCell({
       </Text>
     );
   }
-  const { background, foreground } = TONE_COLORS[getScoreTone(delta)];
+  const { background, foreground } = TONE_COLORS[isRunningTotal ? 'neutral' : getScoreTone(score)];
   const pillColors =
     cellRole === 'taker'
       ? { backgroundColor: colors[background], borderColor: colors[background] }

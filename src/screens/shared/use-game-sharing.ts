@@ -1,5 +1,4 @@
 import { useSetAtom } from 'jotai';
-import Lock from 'lucide-react-native/icons/lock';
 import Table from 'lucide-react-native/icons/table';
 import { useTranslation } from 'react-i18next';
 
@@ -36,7 +35,8 @@ export function useGameSharing(game: Game): GameSharing {
     csvButtonProps: {
       label: t('summary.exportCsv'),
       accessibilityLabel: csvLock.getControlLabel(t('summary.exportCsv')),
-      icon: csvLock.isLocked ? Lock : Table,
+      icon: Table,
+      isLocked: csvLock.isLocked,
       variant: 'secondary',
       onPress: () => csvLock.runIfUnlocked(() => runShare('csv', () => shareFile(game, 'csv'))),
     },

@@ -25,13 +25,13 @@ const OTHER_COLORS = {
   total: 'text',
 } as const;
 
-export function StandingRow({
-  standing,
-  player,
-}: {
+interface StandingRowProps {
   standing: Standing;
   player: PlayerWithInitials;
-}): ReactElement {
+  nameFontSize: number;
+}
+
+export function StandingRow({ standing, player, nameFontSize }: StandingRowProps): ReactElement {
   const { t } = useTranslation();
   const { rank, total, gapToLeader, lastDelta, rankChange } = standing;
   const isLeader = rank === 1;
@@ -80,7 +80,7 @@ export function StandingRow({
       <Box flex={1} paddingLeft="xxs">
         <Text
           variant="heading"
-          fontSize={player.name.length > 10 ? 16 : 24}
+          fontSize={nameFontSize}
           color={colors.text}
           {...getWrappedNameProps(player.name)}
         >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
+import { fitFontSize } from '@/components/font-fitting';
 import { FITTED_TEXT_PROPS, Text } from '@/components/primitives';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
@@ -15,9 +16,17 @@ import { type GameProps, GameRoute } from '../shared/game-route';
 import { usePlayerLookup } from '../shared/use-player-lookup';
 import { StandingRow } from './standing-row';
 
+/** Beside a three-digit total, on the narrowest phone. */
+const NAME_WIDTH = 100;
+
 function Standings({ game }: GameProps): ReactElement {
   const { t } = useTranslation();
   const getPlayer = usePlayerLookup(game.seats);
+  const nameFontSize = fitFontSize(
+    game.seats.map(({ playerId }) => getPlayer(playerId).name),
+    NAME_WIDTH,
+    { min: 16, max: 24 },
+  );
   return (
     <Screen>
       <ScreenHeader title={t('summary.standings.title')}>
@@ -35,6 +44,7 @@ function Standings({ game }: GameProps): ReactElement {
                 <StandingRow
                   key={standing.playerId}
                   standing={standing}
+                  nameFontSize={nameFontSize}
                   player={getPlayer(standing.playerId)}
                 />
               ))}

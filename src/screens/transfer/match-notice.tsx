@@ -6,7 +6,7 @@ import { ChoiceList } from '@/components/choice-list';
 import { Section } from '@/components/section';
 import type { GameMatch } from '@/domain/game-comparison';
 import type { ConflictResolution } from '@/domain/game-import';
-import { getRoundNumber } from '@/domain/round-numbering';
+import { countPlayedRounds, getRoundNumber } from '@/domain/round-numbering';
 import type { ImportPlan } from '@/state/game-import';
 
 import { TotalsComparison } from '../shared/totals-comparison';
@@ -32,7 +32,7 @@ export function MatchNotice({
       <Banner
         tone="accent"
         message={t(`transfer.preview.${match.relation}`, {
-          count: game.rounds.length - match.commonRoundCount,
+          count: countPlayedRounds(game.rounds.slice(match.commonRoundCount)),
         })}
       />
     );

@@ -43,6 +43,7 @@ export function RestoreConflicts({
               incomingRounds: describeRoundCount(t, incomingGame),
               roundNumber: getRoundNumber(localGame.rounds, commonRoundCount),
             })}
+            valueColor="accent"
             choices={listResolutionChoices(t, localGame, incomingGame)}
             value={resolutions[incomingGame.id] ?? 'keepLocal'}
             onChange={(resolution) => onChange({ ...resolutions, [incomingGame.id]: resolution })}

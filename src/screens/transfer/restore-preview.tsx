@@ -42,6 +42,7 @@ function RestoreForm({ plan }: { plan: RestorePlan }): ReactElement {
     identical: identicalCount = 0,
   } = countBy(plan.pairings, ({ match }) => match?.relation ?? 'none');
 
+  const nonBreakingDate = formatDate(plan.createdAt, 'shortDate').replaceAll(' ', '\u00A0');
   const confirmRestore = async (): Promise<void> =>
     handleResult(await restoreBackup(plan, { includesSettings, resolutions }), () => {
       showSuccess('transfer.restore.done');
@@ -52,7 +53,7 @@ function RestoreForm({ plan }: { plan: RestorePlan }): ReactElement {
     <>
       <ScrollContent>
         <TitleBlock
-          title={t('transfer.restore.heading', { date: formatDate(plan.createdAt, 'shortDate') })}
+          title={t('transfer.restore.heading', { date: nonBreakingDate })}
           subtitle={t('transfer.restore.message')}
         />
         <RowGroup>
