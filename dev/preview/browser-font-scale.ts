@@ -1,6 +1,6 @@
 import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
 
-const TEXT_ELEMENT_SELECTOR = '[dir=auto], [dir=auto] span, input';
+const TEXT_ELEMENT_SELECTOR = '[dir=auto], [dir=auto] span';
 const FONT_SIZE_STEP = 0.5;
 /** Fabric's lower bound for `adjustsFontSizeToFit`. */
 const MIN_FITTED_FONT_SIZE = 4;

@@ -29,6 +29,12 @@ test('encodeGamePayload writes the sourceGameId of an imported game', () => {
   );
 });
 
+test('decodeGamePayload normalises an NFD title to NFC', () => {
+  const transfer = unwrapResult(decodeGamePayload({ ...PAYLOAD, t: 'Le\u0301o' }));
+
+  expect(transfer.game.title).toBe('L\u00E9o');
+});
+
 test('decodeGamePayload accepts a game dated before 1970 and resumed over a century later', () => {
   const createdAt = new Date(1920, 5, 1, 20).getTime();
   const game = buildGame({ createdAt, rounds: [{ createdAt: GAME_START_TIME }] });

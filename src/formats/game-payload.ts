@@ -88,7 +88,7 @@ function convertPayloadToTransfer(payload: GamePayload): GameTransfer {
   const game: UnscoredGame = {
     id: payload.id,
     sourceGameId: null,
-    title: payload.t ?? null,
+    title: payload.t?.normalize('NFC') ?? null,
     endCondition: payload.e ? { kind: payload.e[0], value: payload.e[1] } : null,
     createdAt: payload.at,
     updatedAt: payload.at,

@@ -31,7 +31,7 @@ export const seating = defineMessages({
     lastTable: 'Same table as last time',
     start: 'Start',
     manageTitle: 'Manage players',
-    manageHint: 'Tap a player to make them the dealer, move or remove them.',
+    manageHint: 'Tap a player to move, remove or make them dealer.',
     seatChoiceTitle: 'Where does {{name}} sit?',
     afterPlayer: 'After {{name}}',
     apply: 'Apply',

@@ -89,7 +89,7 @@ export function RuleEditor({
               {isValid && renderSecondaryAction?.(rules, handleSaveResult)}
               <Button
                 label={t('common.save')}
-                flexGrow={1}
+                flexGrow={4}
                 isDisabled={!isValid}
                 onPress={() => handleSaveResult(onSave(rules))}
               />

@@ -115,7 +115,7 @@ export function RoundLabel({
             {abbreviation}
           </Text>
           {hasBonus && (
-            <Box position="absolute" top={-4 * textScale} right={-3 * textScale}>
+            <Box aria-hidden position="absolute" top={-4 * textScale} right={-3 * textScale}>
               {bonusMark}
             </Box>
           )}
