@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact, countBy } from 'es-toolkit/array';
 import type { TFunction } from 'i18next';
 
 import type { Game } from '@/domain/game';
@@ -90,17 +90,22 @@ export function describeRound(
   ]).join(', ');
 }
 
-/** One phrase per bonus, such as "Simple poignée". */
+/** One phrase per bonus, such as "Simple poignée" or "Misère (Inès)". */
 export function describeBonuses(
   t: TFunction,
   round: ContractScoringInput,
   rules: RuleSet,
+  getPlayer: GetNamedPlayer,
 ): string[] {
+  const misereCounts = countBy(rules.miseryEnabled ? round.miseres : [], (playerId) => playerId);
   return compact([
     round.petitAuBout !== 'none' && t(`roundEntry.breakdown.petit.${round.petitAuBout}`),
     ...listPoignees(round).map((poignee) => t(`tarot.poigneeNames.${poignee}`)),
     round.chelem !== 'none' && t(`tarot.chelemNames.${round.chelem}`),
-    rules.miseryEnabled && round.miseres.length > 0 && t('tarot.misere'),
+    ...Object.entries(misereCounts).map(
+      ([playerId, count]) =>
+        `${t(count > 1 ? 'roundEntry.doubleMisere' : 'tarot.misere')} (${getPlayer(playerId).name})`,
+    ),
   ]);
 }
 

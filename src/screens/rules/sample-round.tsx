@@ -65,7 +65,7 @@ export function SampleRound({
     scenario.oudlers !== undefined &&
       round.chelem === 'none' &&
       t('tarot.oudlerCount', { count: round.oudlers }),
-    ...describeBonuses(t, round, rules),
+    ...describeBonuses(t, round, rules, () => ({ name: t('tarot.taker') })),
     scenario.followsPassedRound && t('rules.sample.afterPassed'),
   ]).join(', ');
   return (

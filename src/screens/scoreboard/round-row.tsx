@@ -64,7 +64,7 @@ export const RoundRow = memo(function RoundRow({
   const [animatesOnMount] = useState(isNew);
   const { columnSeats, getPlayer, layout } = grid;
   const fontSize = getCellFontSize(scores, layout);
-  const bonusNames = round.kind === 'contract' ? describeBonuses(t, round, rules) : [];
+  const bonusNames = round.kind === 'contract' ? describeBonuses(t, round, rules, getPlayer) : [];
   const sentence = compact([
     round.kind !== 'penalty' && t('common.roundNumber', { roundNumber }),
     describeRound(t, round, rules, getPlayer),
@@ -98,7 +98,6 @@ export const RoundRow = memo(function RoundRow({
           cellRole={getCellRole(round, playerId)}
           score={scores[playerId] ?? 0}
           isRunningTotal={showsRunningTotals}
-
           width={layout.columnWidth}
           fontSize={fontSize}
         />

@@ -24,7 +24,7 @@ export function buildPrintableSheet(
         ? [
             t('tarot.oudlerCount', { count: round.oudlers }),
             t('roundEntry.points', { points: formatNumber(round.takerPoints) }),
-            ...describeBonuses(t, round, rules),
+            ...describeBonuses(t, round, rules, getPlayer),
             round.pousseMultiplier > 1 &&
               t('scoreboard.pousseMultiplier', { multiplier: round.pousseMultiplier }),
           ]

@@ -244,6 +244,19 @@ describe('PDF', () => {
     );
   });
 
+  test('names the player of each Misère', async () => {
+    const game = buildGame({
+      rules: { miseryEnabled: true },
+      rounds: [{ miseres: ['hugo', 'ines', 'ines'] }],
+    });
+    const { services } = await renderSummary(game);
+
+    await pressButton('Printable score sheet');
+
+    const [, html] = services.share.sharePdf.mock.lastCall;
+    expect(html).toContain('Misère (Hugo) · Double Misère (Inès)');
+  });
+
   test('escapes markup in a name', async () => {
     const players = createSamplePlayers(['<b>Zoé', 'Hugo', 'Inès']);
     const game = buildGame({ playerIds: players.map(({ id }) => id), rounds: [{}] });

@@ -60,7 +60,6 @@ export function CsvPreview({ sheet }: { sheet: ScoreSheet }): ReactElement {
       }
     >
       {rowModeField}
-
       {hasTotalRow && (
         <Text variant="caption" paddingHorizontal="xs">
           {t('transfer.preview.totalRow', { rowNumber: sheet.totalRowNumber })}
