@@ -6,7 +6,10 @@ const FAULT_STATEMENTS: Record<string, string> = {
   newer: 'UPDATE __drizzle_migrations SET created_at = created_at + 1',
   // The first migration then runs again and finds that its tables exist.
   migration: 'DELETE FROM __drizzle_migrations',
-  invalidRow: 'UPDATE rounds SET taker_id = NULL',
+  missingTable: 'DROP TABLE round_drafts',
+  invalidRow: `
+    UPDATE rounds SET taker_id = NULL
+    WHERE game_id = (SELECT id FROM games ORDER BY created_at DESC LIMIT 1)`,
   // The file cannot grow, and the trigger makes every update of a game need a new page.
   full: `
     CREATE TABLE padding (content BLOB);

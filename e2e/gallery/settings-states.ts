@@ -18,6 +18,10 @@ export const settingsStates: GalleryStates = {
     arrangeState: createTapStep('rules.reset'),
   },
   backup: { url: '/backup' },
+  'backup-damaged-game': {
+    url: '/backup?database=invalidRow',
+    arrangeState: createTapStep('transfer.backup.create'),
+  },
   'restore-preview': {
     url: '/backup?fixture=sample&seed=1',
     arrangeState: async ({ t, downloadFile, openUrl, pickFile }) => {

@@ -43,6 +43,10 @@ export const appStates: GalleryStates = {
   'database-newer': { url: '/?database=newer' },
   'migration-failed': { url: '/?database=migration' },
   'render-error': {
+    url: '/game/current?database=missingTable',
+    expectedConsoleError: /no such table: round_drafts/,
+  },
+  'damaged-game': {
     url: '/game/current?database=invalidRow',
     expectedConsoleError: /Column takerId must not be NULL/,
   },

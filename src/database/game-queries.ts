@@ -5,6 +5,7 @@ import type { Game, GameId } from '@/domain/game';
 import { getSeatedPlayerIds } from '@/domain/seating';
 import { getSearchKey } from '@/domain/text';
 
+import { DamagedGameError, isDamagedContentError } from './damaged-game';
 import type { Database } from './database';
 import {
   defineQuery,
@@ -82,21 +83,26 @@ const getDeleteRevisionsQuery = defineQuery((database) =>
   database.delete(ruleSetRevisions).where(eq(ruleSetRevisions.gameId, gameIdPlaceholder)).prepare(),
 );
 
+/** Throws `DamagedGameError` if the game's rows are invalid or corrupt. */
 export function selectGame(database: Database, gameId: GameId): Game | null {
   const row = getGameQuery(database).get({ gameId });
   if (!row) {
     return null;
   }
   const { endConditionKind: kind, endConditionValue: value } = row;
-  return {
-    ...omit(row, ['titleSearchKey', 'endConditionKind', 'endConditionValue']),
-    endCondition: kind === null || value === null ? null : { kind, value },
-    seats: getSeatsQuery(database).all({ gameId }),
-    ruleSetRevisions: getRevisionsQuery(database)
-      .all({ gameId })
-      .map(({ rules }) => rules),
-    rounds: selectRounds(database, gameId),
-  };
+  try {
+    return {
+      ...omit(row, ['titleSearchKey', 'endConditionKind', 'endConditionValue']),
+      endCondition: kind === null || value === null ? null : { kind, value },
+      seats: getSeatsQuery(database).all({ gameId }),
+      ruleSetRevisions: getRevisionsQuery(database)
+        .all({ gameId })
+        .map(({ rules }) => rules),
+      rounds: selectRounds(database, gameId),
+    };
+  } catch (error) {
+    throw isDamagedContentError(error) ? new DamagedGameError(row, error) : error;
+  }
 }
 
 /**

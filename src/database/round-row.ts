@@ -24,13 +24,17 @@ const KIND_SPECIFIC_DEFAULTS = {
   penaltyAmount: null,
 } satisfies Partial<RoundRow>;
 
+export class InvalidRowError extends Error {}
+
 function requireColumn<Column extends keyof RoundRow>(
   row: RoundRow,
   column: Column,
 ): NonNullable<RoundRow[Column]> {
   const value = row[column];
   if (value === null) {
-    throw new Error(`Column ${column} must not be NULL for kind=${row.kind} (roundId=${row.id})`);
+    throw new InvalidRowError(
+      `Column ${column} must not be NULL for kind=${row.kind} (roundId=${row.id})`,
+    );
   }
   return value;
 }

@@ -1,4 +1,5 @@
 import { launchSeededApp } from '@test/app-session';
+import { buildGame } from '@test/builders';
 import { decodeText } from '@test/format-helpers';
 import { getLastSharedFile } from '@test/test-services';
 
@@ -23,4 +24,27 @@ test('the backup of a Premium user has no entitlement', async () => {
   await store.set(shareBackupAtom);
 
   expect(decodeText(getLastSharedFile(services).bytes)).not.toMatch(/premium|entitlement/i);
+});
+
+test.each([
+  ['a NULL in a required column', 'UPDATE rounds SET taker_id = NULL'],
+  ['invalid JSON', "UPDATE rule_set_revisions SET rules = '{'"],
+])('shareBackupAtom returns damagedGames for a game with %s', async (_description, statement) => {
+  const game = buildGame({ title: 'Friday', rounds: [{}] });
+  const { store, database } = await launchSeededApp({ games: [game] });
+  database.getSqlite().run(statement);
+
+  const result = await store.set(shareBackupAtom);
+
+  expect(result).toMatchObject({ error: { kind: 'damagedGames', games: [{ title: 'Friday' }] } });
+});
+
+test('shareBackupAtom returns readFailed for a failed statement, despite omitsDamagedGames', async () => {
+  const { store, database } = await launchSeededApp({ games: [buildGame()] });
+  // Statement 3 reads the game's seats.
+  database.failStatement(3);
+
+  const result = await store.set(shareBackupAtom, { omitsDamagedGames: true });
+
+  expect(result).toEqual({ ok: false, error: { kind: 'readFailed' } });
 });

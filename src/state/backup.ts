@@ -2,10 +2,11 @@ import { compact } from 'es-toolkit/array';
 import { attemptAsync } from 'es-toolkit/util';
 import { atom } from 'jotai';
 
+import { catchDamagedGame, type DamagedGame } from '@/database/damaged-game';
 import { selectAllGameIds } from '@/database/game-lookup-queries';
 import { selectGame } from '@/database/game-queries';
 import { mapInBatches } from '@/domain/batching';
-import { createFailure } from '@/domain/result';
+import { createFailure, type Result } from '@/domain/result';
 import { encodeBackup } from '@/formats/backup';
 import { createFileName } from '@/formats/file-name';
 
@@ -14,30 +15,46 @@ import { playersAtom } from './players';
 import { settingsAtom } from './settings';
 import { attemptShare, type ShareResult } from './sharing';
 
-export const shareBackupAtom = atom(null, async (get): Promise<ShareResult> => {
-  const database = get(databaseAtom);
-  const [, games] = await attemptAsync(() =>
-    mapInBatches(selectAllGameIds(database), (gameId) => selectGame(database, gameId)),
-  );
-  if (!games) {
-    return createFailure({ kind: 'readFailed' });
-  }
-  const createdAt = Date.now();
-  const bytes = await encodeBackup({
-    createdAt,
-    settings: get(settingsAtom),
-    players: get(playersAtom),
-    games: compact(games),
-  });
-  if (!bytes.ok) {
-    return bytes;
-  }
-  const fileName = createFileName({ createdAt, title: 'backup' }, 'json');
-  return attemptShare(() =>
-    get(servicesAtom).share.shareFile({
-      fileName,
-      mimeType: 'application/json',
-      bytes: bytes.value,
-    }),
-  );
-});
+type BackupResult = ShareResult | Result<never, { kind: 'damagedGames'; games: DamagedGame[] }>;
+
+/** Shares nothing if a game is damaged, unless `omitsDamagedGames`. */
+export const shareBackupAtom = atom(
+  null,
+  async (
+    get,
+    _set,
+    { omitsDamagedGames }: { omitsDamagedGames?: boolean } = {},
+  ): Promise<BackupResult> => {
+    const database = get(databaseAtom);
+    const [, readResults] = await attemptAsync(() =>
+      mapInBatches(selectAllGameIds(database), (gameId) =>
+        catchDamagedGame(() => selectGame(database, gameId)),
+      ),
+    );
+    if (!readResults) {
+      return createFailure({ kind: 'readFailed' });
+    }
+    const damagedGames = readResults.flatMap((result) => (result.ok ? [] : [result.error.game]));
+    if (damagedGames.length > 0 && !omitsDamagedGames) {
+      return createFailure({ kind: 'damagedGames', games: damagedGames });
+    }
+    const createdAt = Date.now();
+    const bytes = await encodeBackup({
+      createdAt,
+      settings: get(settingsAtom),
+      players: get(playersAtom),
+      games: compact(readResults.map((result) => result.ok && result.value)),
+    });
+    if (!bytes.ok) {
+      return bytes;
+    }
+    const fileName = createFileName({ createdAt, title: 'backup' }, 'json');
+    return attemptShare(() =>
+      get(servicesAtom).share.shareFile({
+        fileName,
+        mimeType: 'application/json',
+        bytes: bytes.value,
+      }),
+    );
+  },
+);

@@ -1,5 +1,6 @@
 import { atom } from 'jotai';
 
+import { catchDamagedGame } from '@/database/damaged-game';
 import { writeDraft } from '@/database/draft-queries';
 import { deleteGame, writeGame } from '@/database/game-queries';
 import { readBeforeWrite } from '@/database/transaction';
@@ -75,27 +76,31 @@ export const updateGameAtom = atom(
   },
 );
 
+/** Offers Undo, except for a damaged game, which has no snapshot. */
 export const deleteGameAtom = atom(
   null,
   (get, set, gameId: GameId): ActionResult<void, GameNotFoundError> => {
     const stored = readBeforeWrite(() => ({
-      game: readGame(get, gameId),
+      game: catchDamagedGame(() => readGame(get, gameId)),
       draft: readDraft(get, gameId),
     }));
     if (!stored.ok) {
       return stored;
     }
     const { game, draft } = stored.value;
-    if (!game) {
+    if (game.ok && !game.value) {
       return createFailure({ kind: 'gameNotFound' });
     }
     const result = set(commitAtom, (database) => deleteGame(database, gameId));
-    if (result.ok) {
-      set(invalidateGameQueriesAtom);
-      set(markDraftStoredAtom, gameId, null);
+    if (!result.ok) {
+      return result;
+    }
+    set(invalidateGameQueriesAtom);
+    set(markDraftStoredAtom, gameId, null);
+    if (game.ok && game.value) {
       set(undoSnapshotAtom, {
         action: { kind: 'gameDeleted' },
-        game,
+        game: game.value,
         draft,
         createdAt: Date.now(),
       });

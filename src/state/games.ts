@@ -6,6 +6,8 @@ import type { Game, GameId } from '@/domain/game';
 
 import { databaseAtom } from './dependencies';
 
+export { type DamagedGame, DamagedGameError } from '@/database/damaged-game';
+
 /**
  * Replaced after every commit that changes a game. Each atom that queries games depends on it.
  * `game` is the committed value, or `null` after a deletion or a write of several games.

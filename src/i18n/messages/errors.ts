@@ -5,6 +5,8 @@ export const errors = defineMessages({
     writeFailed: 'Could not save. Nothing has changed, please try again.',
     storageFull: 'Could not save: this phone is full. Free up some space and try again.',
     readFailed: 'Your games could not be read. Nothing has changed, please try again.',
+    damagedGame:
+      '“{{name}}” is damaged on this phone. Delete that game from Home, then restore the backup again.',
     storeUnavailable: 'Store unavailable, try later',
     emptyName: 'Enter a name.',
     nameTooLong: 'A name has {{limit}} characters at most.',
@@ -72,6 +74,8 @@ export const errors = defineMessages({
     storageFull:
       'Enregistrement impossible : le téléphone est plein. Libérez de la place et réessayez.',
     readFailed: 'Lecture de vos parties impossible. Rien n’a changé, réessayez.',
+    damagedGame:
+      'La partie « {{name}} » est abîmée sur ce téléphone. Supprimez-la depuis l’accueil, puis restaurez à nouveau la sauvegarde.',
     storeUnavailable: 'Boutique indisponible, réessayez plus tard',
     emptyName: 'Saisissez un nom.',
     nameTooLong: 'Un nom compte {{limit}} caractères au plus.',

@@ -21,6 +21,11 @@ export const failure = defineMessages({
       message: 'Nothing has been erased. Try again, or restart the phone.',
     },
     shareDatabase: 'Share the data file',
+    damagedGame: {
+      title: 'This game is damaged',
+      message:
+        'It cannot be opened. If you have it in a backup, delete it from Home, then restore that backup.',
+    },
     renderError: {
       title: 'Something went wrong',
       message: 'This screen could not be shown. Your saved scores are safe.',
@@ -55,6 +60,11 @@ export const failure = defineMessages({
       message: 'Rien n’a été effacé. Réessayez, ou redémarrez le téléphone.',
     },
     shareDatabase: 'Partager le fichier de données',
+    damagedGame: {
+      title: 'Cette partie est abîmée',
+      message:
+        'Elle ne peut pas s’ouvrir. Si une sauvegarde la contient, supprimez la partie depuis l’accueil, puis restaurez la sauvegarde.',
+    },
     renderError: {
       title: 'Un problème est survenu',
       message: 'Cet écran n’a pas pu s’afficher. Vos scores enregistrés sont intacts.',

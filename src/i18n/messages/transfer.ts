@@ -56,6 +56,13 @@ export const transfer = defineMessages({
         'A backup is one file with every player, game and setting. Keep it in your cloud drive or send it to yourself, then restore it on any phone.',
       create: 'Create a backup',
       restore: 'Restore a backup',
+      damagedTitle_one: 'One game is damaged',
+      damagedTitle_other: '{{count}} games are damaged',
+      damagedMessage_one:
+        '{{names}} cannot be read and will not be in this backup. Keep your older backups: they may still hold it.',
+      damagedMessage_other:
+        '{{names}} cannot be read and will not be in this backup. Keep your older backups: they may still hold them.',
+      omitDamaged: 'Back up the rest',
     },
     restore: {
       title: 'Restore',
@@ -140,6 +147,13 @@ export const transfer = defineMessages({
         'Une sauvegarde est un fichier qui contient joueurs, parties et réglages. Rangez-la dans votre cloud ou envoyez-la-vous, puis restaurez-la sur n’importe quel téléphone.',
       create: 'Créer une sauvegarde',
       restore: 'Restaurer une sauvegarde',
+      damagedTitle_one: 'Une partie est abîmée',
+      damagedTitle_other: '{{count}} parties sont abîmées',
+      damagedMessage_one:
+        '{{names}} : cette partie est illisible et ne sera pas dans la sauvegarde. Gardez vos anciennes sauvegardes, qui la contiennent peut-être.',
+      damagedMessage_other:
+        '{{names}} : ces parties sont illisibles et ne seront pas dans la sauvegarde. Gardez vos anciennes sauvegardes, qui les contiennent peut-être.',
+      omitDamaged: 'Sauvegarder le reste',
     },
     restore: {
       title: 'Restaurer',

@@ -112,6 +112,17 @@ describe('deletion', () => {
     expect(getListedGameNames()).toEqual(['Evening 1']);
   });
 
+  test('a damaged game is deleted, with no Undo', async () => {
+    const { database } = await renderApp({ games });
+    database.applyFault('invalidRow');
+    await openDeleteConfirmation('Office');
+
+    await pressButton('Delete');
+
+    expect(getListedGameNames()).toEqual(['Evening 1']);
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   test('Undo restores the only game with its scores', async () => {
     await renderApp({ games: [games[0]] });
     await openDeleteConfirmation('Office');

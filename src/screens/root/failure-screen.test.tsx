@@ -99,12 +99,22 @@ describe('render error', () => {
     expect(getDisplayedTotals().Camille).toBe('+300');
   });
 
-  test('Try again navigates to Home when the game is permanently unreadable', async () => {
+  async function openDamagedGame() {
     const { database } = await renderApp({ games: [GAME] });
     database.applyFault('invalidRow');
     await pressButton('Resume');
+  }
 
-    await pressButton('Try again');
+  test('a game with an invalid row shows the damaged game screen', async () => {
+    await openDamagedGame();
+
+    expect(screen.getByRole('heading', { name: 'This game is damaged' })).toBeVisible();
+  });
+
+  test('the damaged game screen navigates to Home', async () => {
+    await openDamagedGame();
+
+    await pressButton('Back to Home');
 
     expect(getControl('tab', 'Home')).toBeSelected();
   });

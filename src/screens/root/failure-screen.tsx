@@ -19,7 +19,7 @@ import { getResultError } from '@/domain/result';
 import type { DisplayableError } from '@/i18n/error-message';
 import type { Services } from '@/services/services';
 import { servicesAtom } from '@/state/dependencies';
-import { invalidateGameQueriesAtom } from '@/state/games';
+import { DamagedGameError, invalidateGameQueriesAtom } from '@/state/games';
 import { playersAtom } from '@/state/players';
 import { shareDatabaseFiles } from '@/state/sharing';
 import type { DatabaseStartupError } from '@/state/startup';
@@ -30,11 +30,12 @@ const FAILURE_ICONS = {
   databaseUnavailable: DatabaseZap,
   databaseTooNew: CircleArrowUp,
   migrationFailed: TriangleAlert,
+  damagedGame: DatabaseZap,
   renderError: TriangleAlert,
 };
 
 interface FailureScreenProps {
-  kind: DatabaseStartupError['kind'] | 'renderError';
+  kind: DatabaseStartupError['kind'] | 'damagedGame' | 'renderError';
   /** Untranslated, for a bug report. */
   details: string;
   services: Services;
@@ -64,7 +65,10 @@ export function FailureScreen({
           title={t(`failure.${kind}.title`)}
           message={t(`failure.${kind}.message`)}
         >
-          <Button label={t('common.retry')} onPress={onRetry} />
+          <Button
+            label={t(kind === 'damagedGame' ? 'failure.goHome' : 'common.retry')}
+            onPress={onRetry}
+          />
           <Button
             label={t('failure.shareDatabase')}
             icon={Share}
@@ -103,7 +107,7 @@ export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps): ReactEl
   };
   return (
     <FailureScreen
-      kind="renderError"
+      kind={error instanceof DamagedGameError ? error.kind : 'renderError'}
       details={error.message}
       services={services}
       onRetry={retryRender}

@@ -1,6 +1,6 @@
 import { SAMPLE_PLAYERS } from '@dev/fixtures/sample-players';
 import { buildDefaultRounds, buildGame, buildRules } from '@test/builders';
-import { omitRoundIds } from '@test/format-helpers';
+import { decodeText, omitRoundIds } from '@test/format-helpers';
 import { advanceTime, relaunchApp, renderApp } from '@test/render-app';
 import { getCheckedOptionLabels, getControl, getLabels } from '@test/screen-queries';
 import { countStoredRows, openTestDatabase, type TestDatabase } from '@test/test-database';
@@ -241,5 +241,44 @@ describe('a failed read', () => {
     await pressAndRunBatches('Restore');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^Could not save/);
+  });
+});
+
+describe('a damaged game', () => {
+  const games = [buildTitledGame('Monday', 2), buildTitledGame('Friday', 2)];
+
+  async function renderWithDamagedGame() {
+    const app = await renderApp({ url: '/backup', games });
+    app.database.getSqlite().run("UPDATE rounds SET taker_id = NULL WHERE game_id = 'Friday'");
+    return app;
+  }
+
+  test('is named in a confirmation before any file is shared', async () => {
+    const { services } = await renderWithDamagedGame();
+
+    await pressAndRunBatches('Create a backup');
+
+    expect(screen.getByText(/^Friday cannot be read/)).toBeOnTheScreen();
+    expect(services.share.shareFile).not.toHaveBeenCalled();
+  });
+
+  test('is omitted from the backup after the confirmation', async () => {
+    const { services } = await renderWithDamagedGame();
+    await pressAndRunBatches('Create a backup');
+
+    await pressAndRunBatches('Back up the rest');
+
+    const backup = JSON.parse(decodeText(getLastSharedFile(services).bytes));
+    expect(backup.games.map(({ id }) => id)).toEqual(['Monday']);
+  });
+
+  test('is named in the error of a restore that holds it', async () => {
+    const { bytes } = await createBackup({ games });
+    const { services } = await renderWithDamagedGame();
+    setPickedFile(services, bytes);
+
+    await pressAndRunBatches('Restore a backup');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^“Friday” is damaged on this phone/);
   });
 });

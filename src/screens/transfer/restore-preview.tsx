@@ -17,6 +17,7 @@ import { useExclusiveTask } from '@/components/use-exclusive-task';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
 import type { Backup } from '@/domain/game-transfer';
 import { useFormatters } from '@/i18n/formatters';
+import { DamagedGameError } from '@/state/games';
 import {
   planRestoreAtom,
   restoreBackupAtom,
@@ -95,16 +96,21 @@ function RestoreForm({ plan }: { plan: RestorePlan }): ReactElement {
 
 export function RestorePreview({ backup }: { backup: Backup }): ReactElement {
   const { t } = useTranslation();
+  const { formatGameName } = useFormatters();
   const planRestore = useSetAtom(planRestoreAtom);
   const [plan, setPlan] = useState<RestorePlan | null>(null);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [planError, setPlanError] = useState<unknown>(null);
   useEffect(() => {
-    void planRestore(backup).then(setPlan, () => setHasFailed(true));
+    void planRestore(backup).then(setPlan, setPlanError);
   }, [planRestore, backup]);
-  if (hasFailed) {
+  if (planError) {
+    const error =
+      planError instanceof DamagedGameError
+        ? { kind: 'damagedGame' as const, name: formatGameName(planError.game) }
+        : { kind: 'readFailed' as const };
     return (
       <ScrollContent>
-        <ErrorBanner error={{ kind: 'readFailed' }} />
+        <ErrorBanner error={error} />
       </ScrollContent>
     );
   }
