@@ -1,4 +1,22 @@
-import { createTapStep, type GalleryStates, getGalleryUrl, scrollToText } from './gallery-state';
+import {
+  createTapStep,
+  type GalleryState,
+  type GalleryStates,
+  getGalleryUrl,
+  scrollToText,
+} from './gallery-state';
+
+/** Previews a backup of the sample games on a phone that holds `fixtureName` with another seed. */
+function createRestoreState(fixtureName: string): GalleryState {
+  return {
+    url: '/backup?fixture=sample&seed=1',
+    arrangeState: async ({ t, downloadFile, openUrl, pickFile }) => {
+      const backup = await downloadFile(t('transfer.backup.create'));
+      await openUrl(`/backup?fixture=${fixtureName}&seed=2`);
+      await pickFile(t('transfer.backup.restore'), backup);
+    },
+  };
+}
 
 export const settingsStates: GalleryStates = {
   free: { url: '/settings' },
@@ -22,14 +40,8 @@ export const settingsStates: GalleryStates = {
     url: '/backup?database=invalidRow',
     arrangeState: createTapStep('transfer.backup.create'),
   },
-  'restore-preview': {
-    url: '/backup?fixture=sample&seed=1',
-    arrangeState: async ({ t, downloadFile, openUrl, pickFile }) => {
-      const backup = await downloadFile(t('transfer.backup.create'));
-      await openUrl('/backup?fixture=sample&seed=2');
-      await pickFile(t('transfer.backup.restore'), backup);
-    },
-  },
+  'restore-preview': createRestoreState('empty'),
+  'restore-conflicts': createRestoreState('sample'),
   'rules-reference': { url: getGalleryUrl('house-rules/reference') },
   about: { url: '/about' },
   licenses: { url: '/licenses', allowedTextDefect: 'wordBreak' },

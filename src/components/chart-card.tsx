@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit/array';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { formatScore } from '@/i18n/formatters';
@@ -20,7 +20,7 @@ const MIN_DRAG_DISTANCE = 12;
 interface ChartCardProps {
   title: string;
   /** Shown opposite the title while no point is selected. */
-  caption?: string;
+  caption?: ReactNode;
   /** The chart's text alternative. */
   description: string;
   series: ChartSeries[];

@@ -26,7 +26,6 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-
       onPress={() => onPress()}
       style={[styles.button, { backgroundColor: colors[backgroundColor] }]}
     >

@@ -30,7 +30,7 @@ function SheetHeader({ title, onRequestClose }: SheetHeaderProps): ReactElement 
   const titleRef = useScreenReaderFocus(ENTRANCE_DURATION_MS);
   return (
     <Box flexDirection="row" alignItems="center" paddingLeft="l" paddingRight="s" paddingBottom="s">
-      <Box flex={1} paddingLeft="xs">
+      <Box flex={1} paddingLeft="xs" paddingVertical="xs">
         <Text
           ref={titleRef}
           role="heading"

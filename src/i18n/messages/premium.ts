@@ -6,6 +6,7 @@ export const premium = defineMessages({
     title: 'Tarot Premium',
     tagline: 'One purchase. No subscription.',
     cardTagline: 'One purchase, yours for good',
+    cardOwned: 'Unlocked. Thank you!',
     lockedLabel: '{{label}}, requires Premium',
     features: {
       stats: { title: 'Detailed stats', subtitle: 'Contracts, partners, best and worst rounds' },
@@ -30,6 +31,7 @@ export const premium = defineMessages({
     title: 'Tarot Premium',
     tagline: 'Un seul achat. Sans abonnement.',
     cardTagline: 'Un seul achat, pour toujours',
+    cardOwned: 'Débloqué. Merci !',
     lockedLabel: '{{label}}, nécessite Premium',
     features: {
       stats: { title: 'Stats détaillées', subtitle: 'Contrats, partenaires, records' },

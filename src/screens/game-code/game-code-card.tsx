@@ -21,6 +21,7 @@ interface GameCodeCardProps {
   game: Game;
   code: string;
   hasAvatarRow: boolean;
+  hasInstruction: boolean;
   getPlayer: GetPlayer;
 }
 
@@ -28,6 +29,7 @@ export function GameCodeCard({
   game,
   code,
   hasAvatarRow,
+  hasInstruction,
   getPlayer,
 }: GameCodeCardProps): ReactElement {
   const { t } = useTranslation();
@@ -55,9 +57,11 @@ export function GameCodeCard({
         {/* The default level, M, holds 2,331 bytes only. */}
         <QRCode value={code} size={size} ecl="L" quietZone={size * QUIET_ZONE_RATIO} />
       </Box>
-      <Text variant="paragraph" textAlign="center" marginTop="xs" paddingHorizontal="xl">
-        {t('transfer.code.instruction')}
-      </Text>
+      {hasInstruction && (
+        <Text variant="paragraph" textAlign="center" marginTop="xs" paddingHorizontal="xl">
+          {t('transfer.code.instruction')}
+        </Text>
+      )}
     </Box>
   );
 }

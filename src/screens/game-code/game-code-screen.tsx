@@ -25,8 +25,8 @@ import { GameCodeCard } from './game-code-card';
 
 /** The capacity of a version 25 code, beyond which its modules get small on a phone screen. */
 const DENSE_CODE_BYTE_COUNT = 1270;
-/** In a shorter window, the avatar row would push the code under the footer. */
-const AVATAR_ROW_MIN_WINDOW_HEIGHT = 760;
+/** A shorter window has room for the code and one message only. */
+const TALL_WINDOW_MIN_HEIGHT = 760;
 
 function GameCode({ game }: GameProps): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ function GameCode({ game }: GameProps): ReactElement {
   const getPlayer = usePlayerLookup(game.seats);
   const code = encodeGameCode(game, getPlayer);
   const isDense = code.ok && code.value.length > DENSE_CODE_BYTE_COUNT;
-  const hasAvatarRow = useWindowDimensions().height >= AVATAR_ROW_MIN_WINDOW_HEIGHT && !isDense;
+  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_MIN_HEIGHT;
   const fileButtonProps: ButtonProps = {
     label: t('transfer.code.sendFile'),
     onPress: shareGameFile,
@@ -57,7 +57,8 @@ function GameCode({ game }: GameProps): ReactElement {
               <GameCodeCard
                 game={game}
                 code={code.value}
-                hasAvatarRow={hasAvatarRow}
+                hasAvatarRow={isTallWindow && !isDense}
+                hasInstruction={isTallWindow || !isDense}
                 getPlayer={getPlayer}
               />
             </Box>

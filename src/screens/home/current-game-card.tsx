@@ -47,7 +47,7 @@ export function CurrentGameCard({ game, onOpenMenu }: GameItemProps): ReactEleme
       <Box flexDirection="row" gap="xs">
         <Box flex={1} gap="xxs" paddingLeft="xxs">
           <Text variant="sectionLabel" color="highlight">
-            {status}
+            {`${status} · ${time}`}
           </Text>
           <Text
             role="heading"
@@ -58,9 +58,11 @@ export function CurrentGameCard({ game, onOpenMenu }: GameItemProps): ReactEleme
           >
             {name}
           </Text>
-          <Text variant="caption" color="onHeaderMuted">
-            {game.title === null ? time : `${formatDate(game.createdAt, 'fullDate')} · ${time}`}
-          </Text>
+          {game.title !== null && (
+            <Text variant="caption" color="onHeaderMuted">
+              {formatDate(game.createdAt, 'fullDate')}
+            </Text>
+          )}
         </Box>
         {!hasLargeText && <OudlerFan width={96} />}
       </Box>

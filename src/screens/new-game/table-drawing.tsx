@@ -13,7 +13,7 @@ import { Touchable } from '@/components/touchable';
 import { MAX_DEALT_PLAYER_COUNT, MIN_ACTIVE_PLAYER_COUNT } from '@/domain/limits';
 import type { PlayerId } from '@/domain/player';
 import type { PlayerWithInitials } from '@/domain/player-initials';
-import { MIN_TOUCH_SIZE, SPACING } from '@/theme/theme';
+import { MIN_TOUCH_SIZE } from '@/theme/theme';
 
 import { useSettings } from '../shared/use-settings';
 
@@ -124,7 +124,7 @@ const styles = StyleSheet.create({
   directionButton: {
     position: 'absolute',
     top: 0,
-    right: -SPACING.s,
+    right: 0,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',

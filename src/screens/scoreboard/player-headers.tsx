@@ -71,7 +71,6 @@ export function PlayerHeaders({ game, grid }: { game: Game; grid: ScoreboardGrid
           gameId={game.id}
           isGameFinished={!isInProgress}
           player={getPlayer(seat.playerId)}
-
           status={isInProgress ? getPlayerStatus(seat, lineup) : seat.state}
           total={totals[columnIndex]?.total ?? 0}
           isLeader={leaderIds.includes(seat.playerId)}

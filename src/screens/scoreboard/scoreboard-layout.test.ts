@@ -23,6 +23,22 @@ describe('calculateScoreboardLayout', () => {
   });
 
   test.each([
+    [10, 390, 1, 7.5],
+    [5, 360, 2, 3.5],
+  ])(
+    '%d columns in %d pt at fontScale=%d show %d of them',
+    (columnCount, availableWidth, fontScale, expectedVisibleCount) => {
+      const { labelWidth, columnWidth } = calculateScoreboardLayout(
+        columnCount,
+        availableWidth,
+        fontScale,
+      );
+
+      expect((availableWidth - labelWidth) / columnWidth).toBeCloseTo(expectedVisibleCount);
+    },
+  );
+
+  test.each([
     [3, 'full'],
     [4, 'full'],
     [5, 'inline'],

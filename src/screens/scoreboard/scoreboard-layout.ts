@@ -20,7 +20,7 @@ export interface ScoreboardLayout {
 const MAX_FITTING_COLUMN_COUNT = 8;
 const LABEL_WIDTHS = { full: 112, inline: 56, stacked: 32 };
 const MIN_COLUMN_WIDTH = 35;
-const SCROLLING_COLUMN_WIDTH = 52;
+const SCROLLING_COLUMN_WIDTH = 48;
 const TRAILING_PADDING = 4;
 
 function getLabelStyle(columnCount: number, textScale: number): ScoreboardLayout['labelStyle'] {
@@ -29,6 +29,11 @@ function getLabelStyle(columnCount: number, textScale: number): ScoreboardLayout
     return 'full';
   }
   return scaledColumnCount < 6 ? 'inline' : 'stacked';
+}
+
+/** The width near `preferredWidth` at which the viewport cuts a column in half, to show the overflow. */
+function getScrollingColumnWidth(viewportWidth: number, preferredWidth: number): number {
+  return viewportWidth / (Math.floor(viewportWidth / preferredWidth) + 0.5);
 }
 
 export function calculateScoreboardLayout(
@@ -43,7 +48,10 @@ export function calculateScoreboardLayout(
   const scrollsHorizontally =
     columnCount > MAX_FITTING_COLUMN_COUNT || fittedColumnWidth < MIN_COLUMN_WIDTH * textScale;
   const columnWidth = scrollsHorizontally
-    ? Math.max(fittedColumnWidth, SCROLLING_COLUMN_WIDTH * textScale)
+    ? Math.max(
+        fittedColumnWidth,
+        getScrollingColumnWidth(availableWidth - labelWidth, SCROLLING_COLUMN_WIDTH * textScale),
+      )
     : fittedColumnWidth;
   const avatarSize = Math.round(clamp(columnWidth - 9, 28, 44));
   return {

@@ -15,7 +15,7 @@ export function PremiumCard(): ReactElement {
   const { t } = useTranslation();
   const { navigateToRoute } = useScreenNavigation();
   const { premium } = useAtomValue(entitlementAtom);
-  const subtitle = t(premium ? 'premium.outcomes.owned' : 'premium.cardTagline');
+  const subtitle = t(premium ? 'premium.cardOwned' : 'premium.cardTagline');
   return (
     <Touchable
       aria-label={`${t('premium.name')}, ${subtitle}`}

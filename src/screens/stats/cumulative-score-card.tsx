@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChartCard } from '@/components/chart-card';
+import { ScoreText } from '@/components/score-text';
 import type { PlayerWithInitials } from '@/domain/player-initials';
 import type { CumulativePoint, PlayerOverview } from '@/domain/statistics';
-import { formatScore, useFormatters } from '@/i18n/formatters';
+import { useFormatters } from '@/i18n/formatters';
 
 import { describeChart } from '../shared/chart-series';
 
@@ -32,7 +33,7 @@ export function CumulativeScoreCard({
   return (
     <ChartCard
       title={t('stats.cumulativeScore')}
-      caption={formatScore(overview.total)}
+      caption={<ScoreText score={overview.total} fontSize={14} />}
       description={describeChart(t, series, overview.roundCount)}
       series={series}
       minHeight={130}

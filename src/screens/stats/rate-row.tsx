@@ -6,7 +6,7 @@ import { Box, FITTED_TEXT_PROPS, TABULAR_STYLE, Text } from '@/components/primit
 import { ProgressBar } from '@/components/progress-bar';
 import { useFormatters } from '@/i18n/formatters';
 
-const SAMPLE_WIDTH = 62;
+const SAMPLE_WIDTH = 58;
 
 interface RateRowProps {
   label: string;
@@ -37,7 +37,7 @@ export function RateRow({ label, count, sampleSize }: RateRowProps): ReactElemen
       <Box flex={1}>
         <ProgressBar ratio={count / Math.max(1, sampleSize)} />
       </Box>
-      <Box width={48} alignItems="flex-end">
+      <Box width={54} alignItems="flex-end">
         <Text variant="label" {...FITTED_TEXT_PROPS} style={TABULAR_STYLE}>
           {rate}
         </Text>

@@ -52,7 +52,6 @@ export function Podium({ ranking, getPlayer, isImage }: RankingProps): ReactElem
             accessible
             role="group"
             aria-label={`${rankText}, ${player.name}, ${totalText}`}
-
             fromOffsetY={isImage ? 0 : 48}
             durationMs={650 - 120 * rank}
             style={styles.column}

@@ -117,6 +117,14 @@ test('the preview counts new, extended and identical games, and new players', as
   ]);
 });
 
+test('the preview omits a count of 0', async () => {
+  const { bytes } = await createBackup({ games: [buildTitledGame('Friday', 2)] });
+
+  await openRestorePreview(bytes);
+
+  expect(getLabels(/, \d+$/)).toEqual(['New games, 1']);
+});
+
 test('restoring twice changes nothing', async () => {
   const { bytes } = await createBackup({ games: [buildTitledGame('Friday', 2)] });
   const database = await openRestorePreview(bytes, { players: [] });

@@ -42,6 +42,12 @@ function RestoreForm({ plan }: { plan: RestorePlan }): ReactElement {
     csvOriginal: csvOriginalCount = 0,
     identical: identicalCount = 0,
   } = countBy(plan.pairings, ({ match }) => match?.relation ?? 'none');
+  const countRows = [
+    { title: t('transfer.restore.newGames'), count: newCount },
+    { title: t('transfer.restore.updatedGames'), count: extendedCount + csvOriginalCount },
+    { title: t('transfer.restore.identicalGames'), count: identicalCount },
+    { title: t('transfer.restore.newPlayers'), count: plan.newProfiles.length },
+  ].filter(({ count }) => count > 0);
 
   const nonBreakingDate = formatDate(plan.createdAt, 'shortDate').replaceAll(' ', '\u00A0');
   const confirmRestore = async (): Promise<void> =>
@@ -57,18 +63,13 @@ function RestoreForm({ plan }: { plan: RestorePlan }): ReactElement {
           title={t('transfer.restore.heading', { date: nonBreakingDate })}
           subtitle={t('transfer.restore.message')}
         />
-        <RowGroup>
-          <FigureRow title={t('transfer.restore.newGames')} figure={String(newCount)} />
-          <FigureRow
-            title={t('transfer.restore.updatedGames')}
-            figure={String(extendedCount + csvOriginalCount)}
-          />
-          <FigureRow title={t('transfer.restore.identicalGames')} figure={String(identicalCount)} />
-          <FigureRow
-            title={t('transfer.restore.newPlayers')}
-            figure={String(plan.newProfiles.length)}
-          />
-        </RowGroup>
+        {countRows.length > 0 && (
+          <RowGroup>
+            {countRows.map(({ title, count }) => (
+              <FigureRow key={title} title={title} figure={String(count)} />
+            ))}
+          </RowGroup>
+        )}
         <RestoreConflicts
           pairings={plan.pairings}
           resolutions={resolutions}
