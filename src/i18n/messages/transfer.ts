@@ -7,7 +7,8 @@ export const transfer = defineMessages({
       title: 'Share the game',
       label: 'QR code of this game',
       instruction: 'On the other phone, tap Import on the Home screen.',
-      dense: 'This code is dense. If it does not scan, send the game file.',
+      denseInstruction:
+        'On the other phone, tap Import. If this dense code does not scan, use the game file.',
       tooLarge: 'Send it as a file instead. The other phone opens it from Import.',
       send: 'Send the code',
       sendFile: 'Send the game file',
@@ -88,7 +89,8 @@ export const transfer = defineMessages({
       title: 'Partager la partie',
       label: 'Code QR de cette partie',
       instruction: 'Sur l’autre téléphone, touchez Importer depuis l’accueil.',
-      dense: 'Ce code est dense. S’il se scanne mal, envoyez le fichier.',
+      denseInstruction:
+        'Sur l’autre téléphone, touchez Importer. Si ce code dense se scanne mal, utilisez le fichier.',
       tooLarge: 'Envoyez-la plutôt en fichier. L’autre téléphone l’ouvre depuis Importer.',
       send: 'Envoyer le code',
       sendFile: 'Envoyer le fichier',

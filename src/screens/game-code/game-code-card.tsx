@@ -20,16 +20,16 @@ const QUIET_ZONE_RATIO = 0.07;
 interface GameCodeCardProps {
   game: Game;
   code: string;
+  instruction: string;
   hasAvatarRow: boolean;
-  hasInstruction: boolean;
   getPlayer: GetPlayer;
 }
 
 export function GameCodeCard({
   game,
   code,
+  instruction,
   hasAvatarRow,
-  hasInstruction,
   getPlayer,
 }: GameCodeCardProps): ReactElement {
   const { t } = useTranslation();
@@ -57,11 +57,9 @@ export function GameCodeCard({
         {/* The default level, M, holds 2,331 bytes only. */}
         <QRCode value={code} size={size} ecl="L" quietZone={size * QUIET_ZONE_RATIO} />
       </Box>
-      {hasInstruction && (
-        <Text variant="paragraph" textAlign="center" marginTop="xs" paddingHorizontal="xl">
-          {t('transfer.code.instruction')}
-        </Text>
-      )}
+      <Text variant="paragraph" textAlign="center" marginTop="xs" paddingHorizontal="xl">
+        {instruction}
+      </Text>
     </Box>
   );
 }

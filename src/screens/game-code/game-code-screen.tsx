@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { Banner } from '@/components/banner';
 import { Button, ButtonGroup, type ButtonProps } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Footer } from '@/components/footer';
@@ -25,8 +24,8 @@ import { GameCodeCard } from './game-code-card';
 
 /** The capacity of a version 25 code, beyond which its modules get small on a phone screen. */
 const DENSE_CODE_BYTE_COUNT = 1270;
-/** A shorter window has room for the code and one message only. */
-const TALL_WINDOW_MIN_HEIGHT = 760;
+/** In a shorter window, the avatar row would push the code under the footer. */
+const AVATAR_ROW_MIN_WINDOW_HEIGHT = 760;
 
 function GameCode({ game }: GameProps): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +35,7 @@ function GameCode({ game }: GameProps): ReactElement {
   const getPlayer = usePlayerLookup(game.seats);
   const code = encodeGameCode(game, getPlayer);
   const isDense = code.ok && code.value.length > DENSE_CODE_BYTE_COUNT;
-  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_MIN_HEIGHT;
+  const hasAvatarRow = useWindowDimensions().height >= AVATAR_ROW_MIN_WINDOW_HEIGHT;
   const fileButtonProps: ButtonProps = {
     label: t('transfer.code.sendFile'),
     onPress: shareGameFile,
@@ -57,8 +56,10 @@ function GameCode({ game }: GameProps): ReactElement {
               <GameCodeCard
                 game={game}
                 code={code.value}
-                hasAvatarRow={isTallWindow && !isDense}
-                hasInstruction={isTallWindow || !isDense}
+                hasAvatarRow={hasAvatarRow}
+                instruction={t(
+                  isDense ? 'transfer.code.denseInstruction' : 'transfer.code.instruction',
+                )}
                 getPlayer={getPlayer}
               />
             </Box>
@@ -70,7 +71,6 @@ function GameCode({ game }: GameProps): ReactElement {
             message={t('transfer.code.tooLarge')}
           />
         )}
-        {isDense && <Banner message={t('transfer.code.dense')} />}
       </ScrollContent>
       <Footer>
         {!code.ok && (
