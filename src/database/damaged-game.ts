@@ -24,10 +24,10 @@ export function isDamagedContentError(error: unknown): boolean {
   );
 }
 
-/** Converts a `DamagedGameError` of `readGame` into an expected failure, and rethrows any other. */
-export function catchDamagedGame<Value>(readGame: () => Value): Result<Value, DamagedGameError> {
+/** Converts a `DamagedGameError` of `runQuery` into an expected failure, and rethrows any other. */
+export function catchDamagedGame<Value>(runQuery: () => Value): Result<Value, DamagedGameError> {
   try {
-    return createSuccess(readGame());
+    return createSuccess(runQuery());
   } catch (error) {
     if (error instanceof DamagedGameError) {
       return createFailure(error);

@@ -25,8 +25,16 @@ const getDeleteQuery = defineQuery((database) =>
   database.delete(roundDrafts).where(gameFilter).prepare(),
 );
 
+/** A draft with invalid JSON reads as `null`, so that it cannot block its game. */
 export function selectDraft(database: Database, gameId: GameId): RoundDraft | null {
-  return getDraftQuery(database).get({ gameId })?.draft ?? null;
+  try {
+    return getDraftQuery(database).get({ gameId })?.draft ?? null;
+  } catch (error) {
+    if (error instanceof SyntaxError) {
+      return null;
+    }
+    throw error;
+  }
 }
 
 /** A `draft` of `null` deletes the stored one. */

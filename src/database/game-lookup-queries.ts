@@ -3,6 +3,7 @@ import { compact, uniq } from 'es-toolkit/array';
 
 import type { Game, GameId } from '@/domain/game';
 
+import { catchDamagedGame } from './damaged-game';
 import type { Database } from './database';
 import { selectGame } from './game-queries';
 import { defineQuery, isInJsonArray } from './prepared-query';
@@ -44,8 +45,10 @@ const getCsvIdsQuery = defineQuery((database) =>
     .prepare(),
 );
 
+/** Omits a damaged game, so that an import or a restore adds a readable copy beside it. */
 function selectGames(database: Database, rows: { id: GameId }[]): Game[] {
-  return compact(rows.map(({ id }) => selectGame(database, id)));
+  const results = rows.map(({ id }) => catchDamagedGame(() => selectGame(database, id)));
+  return compact(results.map((result) => result.ok && result.value));
 }
 
 /** Oldest first. */

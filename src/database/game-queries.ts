@@ -1,7 +1,9 @@
 import { and, eq, not, sql } from 'drizzle-orm';
 import { omit, pick } from 'es-toolkit/object';
+import { attempt } from 'es-toolkit/util';
 
 import type { Game, GameId } from '@/domain/game';
+import { isValidGame } from '@/domain/game-validation';
 import { getSeatedPlayerIds } from '@/domain/seating';
 import { getSearchKey } from '@/domain/text';
 
@@ -103,6 +105,19 @@ export function selectGame(database: Database, gameId: GameId): Game | null {
   } catch (error) {
     throw isDamagedContentError(error) ? new DamagedGameError(row, error) : error;
   }
+}
+
+/** Also throws `DamagedGameError` for readable rows that a decoder would refuse after an export. */
+export function selectValidGame(database: Database, gameId: GameId): Game | null {
+  const game = selectGame(database, gameId);
+  if (!game) {
+    return null;
+  }
+  const [error, isValid] = attempt(() => isValidGame(game));
+  if (!isValid) {
+    throw new DamagedGameError(game, error ?? 'isValidGame returned false');
+  }
+  return game;
 }
 
 /**

@@ -42,3 +42,11 @@ test('runTransaction finds SQLITE_FULL in the cause of a wrapped error', () => {
     error: { kind: 'storageFull', details: 'Failed to run the query\ndatabase or disk is full' },
   });
 });
+
+test('runTransaction returns storageCorrupt for SQLITE_CORRUPT', () => {
+  const result = runTransaction(database, () => {
+    throw new Error('Error code 11: database disk image is malformed');
+  });
+
+  expect(result).toMatchObject({ ok: false, error: { kind: 'storageCorrupt' } });
+});

@@ -1,18 +1,26 @@
 import { createFailure, createSuccess, type Result } from '@/domain/result';
 
+import { DamagedGameError } from './damaged-game';
 import type { Database } from './database';
-import { getErrorMessages, isDiskFullError } from './sqlite-error';
+import { getErrorMessages, isCorruptionError, isDiskFullError } from './sqlite-error';
 
 export interface WriteError {
-  kind: 'storageFull' | 'writeFailed';
+  kind: 'storageFull' | 'storageCorrupt' | 'damagedGame' | 'writeFailed';
   details: string;
 }
 
+function getWriteErrorKind(error: unknown): WriteError['kind'] {
+  if (isDiskFullError(error)) {
+    return 'storageFull';
+  }
+  if (isCorruptionError(error)) {
+    return 'storageCorrupt';
+  }
+  return error instanceof DamagedGameError ? 'damagedGame' : 'writeFailed';
+}
+
 function createWriteError(error: unknown): WriteError {
-  return {
-    kind: isDiskFullError(error) ? 'storageFull' : 'writeFailed',
-    details: getErrorMessages(error),
-  };
+  return { kind: getWriteErrorKind(error), details: getErrorMessages(error) };
 }
 
 /** Runs the queries that an action needs before it writes. Their failure is that of the write. */

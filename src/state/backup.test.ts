@@ -28,6 +28,9 @@ test('the backup of a Premium user has no entitlement', async () => {
 
 test.each([
   ['a NULL in a required column', 'UPDATE rounds SET taker_id = NULL'],
+  ['an unknown taker', "UPDATE rounds SET taker_id = 'alice'"],
+  ['an unknown round kind', "UPDATE rounds SET kind = 'other'"],
+  ['no rule set', 'DELETE FROM rule_set_revisions'],
   ['invalid JSON', "UPDATE rule_set_revisions SET rules = '{'"],
 ])('shareBackupAtom returns damagedGames for a game with %s', async (_description, statement) => {
   const game = buildGame({ title: 'Friday', rounds: [{}] });
@@ -41,10 +44,10 @@ test.each([
 
 test('shareBackupAtom returns readFailed for a failed statement, despite omitsDamagedGames', async () => {
   const { store, database } = await launchSeededApp({ games: [buildGame()] });
-  // Statement 3 reads the game's seats.
   database.failStatement(3);
 
   const result = await store.set(shareBackupAtom, { omitsDamagedGames: true });
 
+  expect(database.executedStatements.at(-1)).toContain('from "game_players"');
   expect(result).toEqual({ ok: false, error: { kind: 'readFailed' } });
 });

@@ -4,7 +4,7 @@ import { atom } from 'jotai';
 
 import { catchDamagedGame, type DamagedGame } from '@/database/damaged-game';
 import { selectAllGameIds } from '@/database/game-lookup-queries';
-import { selectGame } from '@/database/game-queries';
+import { selectValidGame } from '@/database/game-queries';
 import { mapInBatches } from '@/domain/batching';
 import { createFailure, type Result } from '@/domain/result';
 import { encodeBackup } from '@/formats/backup';
@@ -28,7 +28,7 @@ export const shareBackupAtom = atom(
     const database = get(databaseAtom);
     const [, readResults] = await attemptAsync(() =>
       mapInBatches(selectAllGameIds(database), (gameId) =>
-        catchDamagedGame(() => selectGame(database, gameId)),
+        catchDamagedGame(() => selectValidGame(database, gameId)),
       ),
     );
     if (!readResults) {

@@ -101,3 +101,11 @@ test('invalidateGameQueriesAtom retries a failed read of a draft', () => {
 
   expect(app.store.get(getDraftAtom('game-2'))).toBeNull();
 });
+
+test('a stored draft with invalid JSON reads as null', () => {
+  jest.advanceTimersByTime(DRAFT_DEBOUNCE_MS);
+
+  app.database.getSqlite().run("UPDATE round_drafts SET draft = '{'");
+
+  expect(selectStoredDraft()).toBeNull();
+});

@@ -1,6 +1,8 @@
 import { type AppSession, launchSeededApp, relaunchSession } from '@test/app-session';
 import { buildDefaultRounds, buildGame } from '@test/builders';
 
+import { unwrapResult } from '@/domain/result';
+
 import { undoSnapshotAtom } from './commit';
 import { flushDraftsAtom, getDraftAtom, selectDraftTakerAtom } from './drafts';
 import { applyOwnershipAtom } from './entitlement';
@@ -107,4 +109,12 @@ test.each([
   app.store.set(deleteGameAtom, GAME.id);
 
   expect(runWrite()).toEqual({ ok: false, error: { kind: 'gameNotFound' } });
+});
+
+test('deleteGameAtom records no undo snapshot for a damaged game', () => {
+  app.database.applyFault('invalidRow');
+
+  unwrapResult(app.store.set(deleteGameAtom, GAME.id));
+
+  expect(app.store.get(undoSnapshotAtom)).toBeNull();
 });

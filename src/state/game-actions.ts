@@ -81,14 +81,14 @@ export const deleteGameAtom = atom(
   null,
   (get, set, gameId: GameId): ActionResult<void, GameNotFoundError> => {
     const stored = readBeforeWrite(() => ({
-      game: catchDamagedGame(() => readGame(get, gameId)),
+      gameResult: catchDamagedGame(() => readGame(get, gameId)),
       draft: readDraft(get, gameId),
     }));
     if (!stored.ok) {
       return stored;
     }
-    const { game, draft } = stored.value;
-    if (game.ok && !game.value) {
+    const { gameResult, draft } = stored.value;
+    if (gameResult.ok && !gameResult.value) {
       return createFailure({ kind: 'gameNotFound' });
     }
     const result = set(commitAtom, (database) => deleteGame(database, gameId));
@@ -97,10 +97,10 @@ export const deleteGameAtom = atom(
     }
     set(invalidateGameQueriesAtom);
     set(markDraftStoredAtom, gameId, null);
-    if (game.ok && game.value) {
+    if (gameResult.ok && gameResult.value) {
       set(undoSnapshotAtom, {
         action: { kind: 'gameDeleted' },
-        game: game.value,
+        game: gameResult.value,
         draft,
         createdAt: Date.now(),
       });

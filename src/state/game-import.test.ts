@@ -336,3 +336,10 @@ describe('a CSV', () => {
     ]);
   });
 });
+
+test('planImport does not match a damaged local copy', async () => {
+  const session = await launchSeededApp({ games: [GAME] });
+  session.database.applyFault('invalidRow');
+
+  expect(planCodeImport(session, GAME).match).toBeNull();
+});

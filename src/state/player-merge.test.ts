@@ -37,6 +37,14 @@ test('mergePlayersAtom returns playersShareGame and changes nothing when both ha
   expect(readAppState(app)).toEqual(initialState);
 });
 
+test('mergePlayersAtom returns damagedGame when a game of the source is damaged', () => {
+  app.database.applyFault('invalidRow');
+
+  const result = app.store.set(mergePlayersAtom, 'hugo', 'alice');
+
+  expect(result).toMatchObject({ ok: false, error: { kind: 'damagedGame' } });
+});
+
 describe('with a draft whose taker is the source', () => {
   beforeEach(() => {
     app.store.set(selectDraftTakerAtom, 'game-1', 'hugo');

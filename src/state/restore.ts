@@ -36,7 +36,7 @@ export interface RestoreChoices {
   resolutions: Record<GameId, ConflictResolution>;
 }
 
-/** Writes nothing. Rejects if a query fails or the local copy of a game is damaged. */
+/** Writes nothing. Rejects if a query fails. */
 export const planRestoreAtom = atom(
   null,
   async (get, _set, { createdAt, settings, players, games }: Backup): Promise<RestorePlan> => {

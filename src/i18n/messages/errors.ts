@@ -5,8 +5,9 @@ export const errors = defineMessages({
     writeFailed: 'Could not save. Nothing has changed, please try again.',
     storageFull: 'Could not save: this phone is full. Free up some space and try again.',
     readFailed: 'Your games could not be read. Nothing has changed, please try again.',
-    damagedGame:
-      '“{{name}}” is damaged on this phone. Delete that game from Home, then restore the backup again.',
+    damagedGame: 'A game that this change affects is damaged. Delete it from Home, then try again.',
+    storageCorrupt:
+      'Could not save: the data file is damaged. Create a backup and keep it safe, then reinstall Tarot and restore it.',
     storeUnavailable: 'Store unavailable, try later',
     emptyName: 'Enter a name.',
     nameTooLong: 'A name has {{limit}} characters at most.',
@@ -74,8 +75,9 @@ export const errors = defineMessages({
     storageFull:
       'Enregistrement impossible : le téléphone est plein. Libérez de la place et réessayez.',
     readFailed: 'Lecture de vos parties impossible. Rien n’a changé, réessayez.',
-    damagedGame:
-      'La partie « {{name}} » est abîmée sur ce téléphone. Supprimez-la depuis l’accueil, puis restaurez à nouveau la sauvegarde.',
+    damagedGame: 'Une partie concernée est abîmée. Supprimez-la depuis l’accueil, puis réessayez.',
+    storageCorrupt:
+      'Enregistrement impossible : le fichier de données est abîmé. Créez une sauvegarde et mettez-la à l’abri, puis réinstallez Tarot et restaurez-la.',
     storeUnavailable: 'Boutique indisponible, réessayez plus tard',
     emptyName: 'Saisissez un nom.',
     nameTooLong: 'Un nom compte {{limit}} caractères au plus.',

@@ -24,7 +24,7 @@ export const failure = defineMessages({
     damagedGame: {
       title: 'This game is damaged',
       message:
-        'It cannot be opened. If you have it in a backup, delete it from Home, then restore that backup.',
+        'It cannot be opened. If a backup or another phone has it, restore or import it to get a readable copy.',
     },
     renderError: {
       title: 'Something went wrong',
@@ -63,7 +63,7 @@ export const failure = defineMessages({
     damagedGame: {
       title: 'Cette partie est abîmée',
       message:
-        'Elle ne peut pas s’ouvrir. Si une sauvegarde la contient, supprimez la partie depuis l’accueil, puis restaurez la sauvegarde.',
+        'Elle ne peut pas s’ouvrir. Si une sauvegarde ou un autre téléphone la contient, restaurez-la ou importez-la.',
     },
     renderError: {
       title: 'Un problème est survenu',

@@ -20,7 +20,7 @@ export interface ScoreboardLayout {
 const MAX_FITTING_COLUMN_COUNT = 8;
 const LABEL_WIDTHS = { full: 112, inline: 56, stacked: 32 };
 const MIN_COLUMN_WIDTH = 35;
-const SCROLLING_COLUMN_WIDTH = 48;
+const PREFERRED_SCROLLING_COLUMN_WIDTH = 48;
 const TRAILING_PADDING = 4;
 
 function getLabelStyle(columnCount: number, textScale: number): ScoreboardLayout['labelStyle'] {
@@ -50,7 +50,10 @@ export function calculateScoreboardLayout(
   const columnWidth = scrollsHorizontally
     ? Math.max(
         fittedColumnWidth,
-        getScrollingColumnWidth(availableWidth - labelWidth, SCROLLING_COLUMN_WIDTH * textScale),
+        getScrollingColumnWidth(
+          availableWidth - labelWidth,
+          PREFERRED_SCROLLING_COLUMN_WIDTH * textScale,
+        ),
       )
     : fittedColumnWidth;
   const avatarSize = Math.round(clamp(columnWidth - 9, 28, 44));

@@ -8,7 +8,7 @@ import { getLastSharedFile, setPickedFile } from '@test/test-services';
 import { pressButton, pressControl } from '@test/user-actions';
 import { screen } from '@testing-library/react-native';
 
-import { selectAllGameIds } from '@/database/game-lookup-queries';
+import { selectAllGameIds, selectGameCopies } from '@/database/game-lookup-queries';
 import { selectGame } from '@/database/game-queries';
 import { initializeDatabase } from '@/database/initialize-database';
 import { selectPlayers } from '@/database/player-queries';
@@ -41,8 +41,12 @@ async function openRestorePreview(bytes: Uint8Array, options = {}) {
   return database;
 }
 
-async function readStoredData({ service }: TestDatabase) {
-  const database = unwrapResult(await initializeDatabase(await service.openDatabase()));
+async function openStoredDatabase({ service }: TestDatabase) {
+  return unwrapResult(await initializeDatabase(await service.openDatabase()));
+}
+
+async function readStoredData(testDatabase: TestDatabase) {
+  const database = await openStoredDatabase(testDatabase);
   const games = selectAllGameIds(database)
     .sort()
     .map((gameId) => selectGame(database, gameId));
@@ -261,12 +265,19 @@ describe('a damaged game', () => {
     return app;
   }
 
-  test('is named in a confirmation before any file is shared', async () => {
-    const { services } = await renderWithDamagedGame();
+  test('is named in a confirmation', async () => {
+    await renderWithDamagedGame();
 
     await pressAndRunBatches('Create a backup');
 
     expect(screen.getByText(/^Friday cannot be read/)).toBeOnTheScreen();
+  });
+
+  test('prevents sharing until the confirmation', async () => {
+    const { services } = await renderWithDamagedGame();
+
+    await pressAndRunBatches('Create a backup');
+
     expect(services.share.shareFile).not.toHaveBeenCalled();
   });
 
@@ -280,13 +291,17 @@ describe('a damaged game', () => {
     expect(backup.games.map(({ id }) => id)).toEqual(['Monday']);
   });
 
-  test('is named in the error of a restore that holds it', async () => {
+  test('is restored as a readable copy', async () => {
     const { bytes } = await createBackup({ games });
-    const { services } = await renderWithDamagedGame();
+    const { database, services } = await renderWithDamagedGame();
     setPickedFile(services, bytes);
-
     await pressAndRunBatches('Restore a backup');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/^“Friday” is damaged on this phone/);
+    await pressAndRunBatches('Restore');
+
+    const copies = selectGameCopies(await openStoredDatabase(database), 'Friday');
+    expect(copies).toMatchObject([
+      { sourceGameId: 'Friday', rounds: [{ takerId: 'camille' }, { takerId: 'camille' }] },
+    ]);
   });
 });

@@ -17,7 +17,6 @@ import { useExclusiveTask } from '@/components/use-exclusive-task';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
 import type { Backup } from '@/domain/game-transfer';
 import { useFormatters } from '@/i18n/formatters';
-import { DamagedGameError } from '@/state/games';
 import {
   planRestoreAtom,
   restoreBackupAtom,
@@ -97,21 +96,16 @@ function RestoreForm({ plan }: { plan: RestorePlan }): ReactElement {
 
 export function RestorePreview({ backup }: { backup: Backup }): ReactElement {
   const { t } = useTranslation();
-  const { formatGameName } = useFormatters();
   const planRestore = useSetAtom(planRestoreAtom);
   const [plan, setPlan] = useState<RestorePlan | null>(null);
-  const [planError, setPlanError] = useState<unknown>(null);
+  const [hasFailed, setHasFailed] = useState(false);
   useEffect(() => {
-    void planRestore(backup).then(setPlan, setPlanError);
+    void planRestore(backup).then(setPlan, () => setHasFailed(true));
   }, [planRestore, backup]);
-  if (planError) {
-    const error =
-      planError instanceof DamagedGameError
-        ? { kind: 'damagedGame' as const, name: formatGameName(planError.game) }
-        : { kind: 'readFailed' as const };
+  if (hasFailed) {
     return (
       <ScrollContent>
-        <ErrorBanner error={error} />
+        <ErrorBanner error={{ kind: 'readFailed' }} />
       </ScrollContent>
     );
   }
