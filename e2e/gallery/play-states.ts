@@ -221,6 +221,10 @@ export const roundEntryStates: GalleryStates = {
     arrangeState: createOpenRoundStep(12),
   },
   penalty: { url: getGalleryUrl('house-rules'), arrangeState: createTapStep('tarot.penalty') },
+  'pousse-change': {
+    url: getGalleryUrl('house-rules'),
+    arrangeState: createOpenRoundStep(3, 'roundEntry.passShort'),
+  },
   'delete-passed': {
     url: getGalleryUrl('house-rules'),
     arrangeState: createOpenRoundStep(4, 'common.moreActions', 'roundEntry.deleteRound'),

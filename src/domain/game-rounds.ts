@@ -134,6 +134,16 @@ export function deleteRound(game: Game, roundId: RoundId): Result<Game, RoundErr
   );
 }
 
+/** The contract at or after `startIndex` of `gameAfter` whose Pousse multiplier was derived again. */
+export function findRescoredRound(
+  gameBefore: Game,
+  gameAfter: Game,
+  startIndex: number,
+): Round | undefined {
+  const roundsBefore = new Set(gameBefore.rounds);
+  return gameAfter.rounds.slice(startIndex).find((round) => !roundsBefore.has(round));
+}
+
 /** The dealt and dead players of `lineup`, in the game's current seat order. */
 export function getOrderedParticipantIds(
   game: Game,

@@ -43,7 +43,8 @@ function createUndoableAction(
     : { kind: UNDO_KINDS[operation].round, roundNumber: getRoundNumber(game.rounds, roundIndex) };
 }
 
-function applyRoundInput(
+/** Writes nothing. */
+export function applyRoundInput(
   game: Game,
   target: RoundTarget,
   input: RoundInput,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/banner';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { getRoundRules } from '@/domain/game';
-import { deleteRound } from '@/domain/game-rounds';
+import { deleteRound, findRescoredRound } from '@/domain/game-rounds';
 import { unwrapResult } from '@/domain/result';
 import type { Round } from '@/domain/round';
 import { describeRound } from '@/i18n/descriptions';
@@ -20,15 +20,14 @@ interface DeleteRoundSheetProps {
 }
 
 export function DeleteRoundSheet({
-  entry: { game, roundNumber, getPlayer },
+  entry: { game, roundIndex, roundNumber, getPlayer },
   round,
   onConfirm,
   onClose,
 }: DeleteRoundSheetProps): ReactElement {
   const { t } = useTranslation();
   const gameAfter = unwrapResult(deleteRound(game, round.id));
-  const storedRounds = new Set(game.rounds);
-  const rescoredRound = gameAfter.rounds.find((other) => !storedRounds.has(other));
+  const rescoredRound = findRescoredRound(game, gameAfter, roundIndex);
   return (
     <ConfirmSheet
       title={

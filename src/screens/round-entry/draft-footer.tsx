@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import type { TFunction } from 'i18next';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -9,10 +10,12 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/primitives';
 import { Touchable } from '@/components/touchable';
 import type { DraftError } from '@/domain/draft-resolution';
+import { findRescoredRound } from '@/domain/game-rounds';
 import { createSuccess, type Result } from '@/domain/result';
-import type { Lineup } from '@/domain/round';
+import type { Lineup, RoundInput } from '@/domain/round';
 import { findRoundHint } from '@/domain/round-hints';
 import { describeContract } from '@/i18n/descriptions';
+import { applyRoundInput } from '@/state/round-actions';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/theme';
 
 import type { DraftPreview } from './draft-preview';
@@ -20,9 +23,30 @@ import type { RoundEntry } from './round-entry';
 import { type RoundPreview, SaveFooter } from './save-footer';
 import type { RoundSubmission } from './use-round-submission';
 
-function describePreview(t: TFunction, { round, deltas, contract }: DraftPreview): RoundPreview {
+/** Warns when saving `round` would change the Pousse multiplier of a later contract. */
+function describePousseChange(
+  t: TFunction,
+  { game, target, roundIndex }: RoundEntry,
+  round: RoundInput,
+): string | undefined {
+  if (target.mode === 'append') {
+    return undefined;
+  }
+  const transition = applyRoundInput(game, target, round);
+  const rescoredRound = transition.ok && findRescoredRound(game, transition.value, roundIndex + 1);
+  return rescoredRound
+    ? t('roundEntry.pousseChange', { multiplier: rescoredRound.pousseMultiplier })
+    : undefined;
+}
+
+function describePreview(
+  t: TFunction,
+  entry: RoundEntry,
+  { round, deltas, contract }: DraftPreview,
+): RoundPreview {
+  const pousseHint = describePousseChange(t, entry, round);
   if (!contract) {
-    return { round, deltas, summary: t('tarot.allPassed') };
+    return { round, deltas, summary: t('tarot.allPassed'), hints: compact([pousseHint]) };
   }
   const { breakdown, pousseMultiplier } = contract;
   const outcomeText = describeContract(t, contract.round.contract, breakdown);
@@ -32,7 +56,7 @@ function describePreview(t: TFunction, { round, deltas, contract }: DraftPreview
     deltas,
     summary: pousseMultiplier > 1 ? `${outcomeText} · ×${pousseMultiplier}` : outcomeText,
     summaryColor: breakdown.isWon ? 'positive' : 'negative',
-    hint: hint ? t(`roundEntry.hints.${hint}`) : undefined,
+    hints: compact([hint && t(`roundEntry.hints.${hint}`), pousseHint]),
   };
 }
 
@@ -58,7 +82,7 @@ export function DraftFooter({
   return (
     <SaveFooter
       players={lineup.dealtPlayerIds.map(entry.getPlayer)}
-      preview={preview.ok ? createSuccess(describePreview(t, preview.value)) : preview}
+      preview={preview.ok ? createSuccess(describePreview(t, entry, preview.value)) : preview}
       submission={submission}
       accessory={
         hasDetails && (

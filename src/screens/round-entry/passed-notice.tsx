@@ -19,12 +19,14 @@ export function PassedNotice({ entry, rules, onUpdateDraft }: PassedNoticeProps)
   const { t } = useTranslation();
   const rounds = [...entry.game.rounds.slice(0, entry.roundIndex), { kind: 'passed' } as const];
   const multiplier = calculatePousseMultiplier(rounds, rounds.length, rules);
+  const isLastRound =
+    entry.target.mode !== 'insert' && entry.roundIndex >= entry.game.rounds.length - 1;
   return (
     <EmptyState
       icon={SkipForward}
       title={t('tarot.allPassed')}
       message={
-        multiplier > 1
+        isLastRound && multiplier > 1
           ? t('roundEntry.passedPousseMessage', { multiplier })
           : t('roundEntry.passedMessage')
       }

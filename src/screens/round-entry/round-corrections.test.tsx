@@ -277,3 +277,40 @@ describe('imported round', () => {
     expect(screen.getByRole('status', { name: /must add up to 0, not \+10\./ })).toBeVisible();
   });
 });
+
+describe('with Pousse, and a contract, an all-passed round and a contract', () => {
+  beforeEach(async () => {
+    const rounds = [{}, { kind: 'passed' }, {}];
+    await renderScoreboard(buildGame({ rules: { pousseEnabled: true }, rounds }));
+  });
+
+  test('changing round 1 to all passed shows only the resulting multiplier of round 3', async () => {
+    await openRound(1);
+
+    await pressButton('All passed');
+
+    expect(screen.getByText(/ counts? ×/)).toHaveTextContent(
+      'The contract that follows will count ×4 instead.',
+    );
+  });
+
+  test('changing round 2 to a contract warns that round 3 loses its multiplier', async () => {
+    await openRound(2);
+    await pressButton('Someone took after all');
+
+    await selectOption('Taker', 'Hugo');
+    await selectOption('Contract', 'Petite');
+    await selectOption('Attack’s oudlers', '2');
+    await typeOnKeypad(41);
+
+    expect(screen.getByText('The contract that follows will count ×1 instead.')).toBeVisible();
+  });
+
+  test('an edit that keeps the multiplier of round 3 shows no warning', async () => {
+    await openRound(1);
+
+    await selectOption('Contract', 'Petite');
+
+    expect(screen.queryByText(/^The contract that follows/)).toBeNull();
+  });
+});

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit/array';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,7 +24,7 @@ export interface RoundPreview {
   deltas: Deltas;
   summary: string;
   summaryColor?: ThemeColor;
-  hint?: string;
+  hints?: string[];
 }
 
 function DeltaColumns({
@@ -94,11 +93,11 @@ export function SaveFooter({
     deltas = {},
     summary,
     summaryColor = 'textMuted',
-    hint,
+    hints = [],
   }: Partial<RoundPreview> = preview.ok
     ? preview.value
     : { summary: getErrorMessage(t, preview.error) };
-  useAnnouncement(round ? compact([summary, hint]).join('. ') : null);
+  useAnnouncement(round ? [summary, ...hints].join('. ') : null);
   return (
     <Footer variant="raised">
       <Box>
@@ -108,15 +107,14 @@ export function SaveFooter({
             <Text role="status" variant="label" color={summaryColor} maxFontSizeMultiplier={1.4}>
               {summary}
             </Text>
-            {hint !== undefined && (
-              <Text variant="small" color="highlightText" maxFontSizeMultiplier={1.4}>
+            {hints.map((hint) => (
+              <Text key={hint} variant="small" color="highlightText" maxFontSizeMultiplier={1.4}>
                 {hint}
               </Text>
-            )}
+            ))}
           </Box>
           {accessory}
         </Box>
-
         <DeltaColumns players={players} deltas={deltas} />
       </Box>
       <ErrorBanner error={submission.writeError} />
