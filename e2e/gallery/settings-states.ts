@@ -1,21 +1,16 @@
-import {
-  createTapStep,
-  type GalleryState,
-  type GalleryStates,
-  getGalleryUrl,
-  scrollToText,
-} from './gallery-state';
+import type { AppDriver } from '../app-driver';
+import { createTapStep, type GalleryStates, getGalleryUrl, scrollToText } from './gallery-state';
 
-/** Previews a backup of the sample games on a phone that holds `fixtureName` with another seed. */
-function createRestoreState(fixtureName: string): GalleryState {
-  return {
-    url: '/backup?fixture=sample&seed=1',
-    arrangeState: async ({ t, downloadFile, openUrl, pickFile }) => {
-      const backup = await downloadFile(t('transfer.backup.create'));
-      await openUrl(`/backup?fixture=${fixtureName}&seed=2`);
-      await pickFile(t('transfer.backup.restore'), backup);
-    },
-  };
+const BACKUP_URL = '/backup?fixture=sample&seed=1';
+
+/** Creates a backup, then previews it on a phone that holds `fixtureName` with another seed. */
+async function openRestorePreview(
+  { t, downloadFile, openUrl, pickFile }: AppDriver,
+  fixtureName: string,
+) {
+  const backup = await downloadFile(t('transfer.backup.create'));
+  await openUrl(`/backup?fixture=${fixtureName}&seed=2`);
+  await pickFile(t('transfer.backup.restore'), backup);
 }
 
 export const settingsStates: GalleryStates = {
@@ -40,8 +35,18 @@ export const settingsStates: GalleryStates = {
     url: '/backup?database=invalidRow',
     arrangeState: createTapStep('transfer.backup.create'),
   },
-  'restore-preview': createRestoreState('empty'),
-  'restore-conflicts': createRestoreState('sample'),
+  'restore-preview': { url: BACKUP_URL, arrangeState: (app) => openRestorePreview(app, 'empty') },
+  'restore-conflicts': {
+    url: BACKUP_URL,
+    arrangeState: (app) => openRestorePreview(app, 'sample'),
+  },
+  'restore-choice': {
+    url: BACKUP_URL,
+    arrangeState: async (app) => {
+      await openRestorePreview(app, 'sample');
+      await app.page.getByText(app.t('transfer.preview.resolutions.keepLocal')).first().tap();
+    },
+  },
   'rules-reference': { url: getGalleryUrl('house-rules/reference') },
   about: { url: '/about' },
   licenses: { url: '/licenses', allowedTextDefect: 'wordBreak' },

@@ -80,3 +80,7 @@ export const getFormatters = memoize((locale: string): Formatters => {
 export function useFormatters(): Formatters {
   return getFormatters(useTranslation().i18n.language);
 }
+
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}

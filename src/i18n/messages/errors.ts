@@ -5,7 +5,8 @@ export const errors = defineMessages({
     writeFailed: 'Could not save. Nothing has changed, please try again.',
     storageFull: 'Could not save: this phone is full. Free up some space and try again.',
     readFailed: 'Your games could not be read. Nothing has changed, please try again.',
-    damagedGame: 'A game that this change affects is damaged. Delete it from Home, then try again.',
+    damagedGame:
+      'This change affects a damaged game. Delete the game that does not open, then try again.',
     storageCorrupt:
       'Could not save: the data file is damaged. Create a backup and keep it safe, then reinstall Tarot and restore it.',
     storeUnavailable: 'Store unavailable, try later',
@@ -75,7 +76,8 @@ export const errors = defineMessages({
     storageFull:
       'Enregistrement impossible : le téléphone est plein. Libérez de la place et réessayez.',
     readFailed: 'Lecture de vos parties impossible. Rien n’a changé, réessayez.',
-    damagedGame: 'Une partie concernée est abîmée. Supprimez-la depuis l’accueil, puis réessayez.',
+    damagedGame:
+      'Ce changement touche une partie abîmée. Supprimez la partie qui ne s’ouvre pas, puis réessayez.',
     storageCorrupt:
       'Enregistrement impossible : le fichier de données est abîmé. Créez une sauvegarde et mettez-la à l’abri, puis réinstallez Tarot et restaurez-la.',
     storeUnavailable: 'Boutique indisponible, réessayez plus tard',

@@ -12,7 +12,7 @@ import { Section } from '@/components/section';
 import type { Game } from '@/domain/game';
 import { listGameHighlights } from '@/domain/game-summary';
 import type { GetPlayer } from '@/domain/player-lookup';
-import { joinNames } from '@/i18n/formatters';
+import { joinNames, preventLineBreaks } from '@/i18n/formatters';
 
 const HIGHLIGHT_ICONS = {
   bestRound: TrendingUp,
@@ -43,7 +43,7 @@ export function GameHighlights({
             title={t(`summary.highlights.${kind}`)}
             subtitle={compact([
               joinNames(playerIds.map(getPlayer)),
-              roundNumber && t('common.roundNumber', { roundNumber }),
+              roundNumber && preventLineBreaks(t('common.roundNumber', { roundNumber })),
             ]).join(' · ')}
             figure={roundNumber === undefined ? String(value) : { score: value }}
           />

@@ -7,7 +7,7 @@ import { calculateTotals, rankPlayers } from '@/domain/ranking';
 import type { Round } from '@/domain/round';
 import { numberRounds } from '@/domain/round-numbering';
 import { describeBonuses, describeRound, describeRoundCount } from '@/i18n/descriptions';
-import { formatScore, getFormatters } from '@/i18n/formatters';
+import { formatScore, getFormatters, preventLineBreaks } from '@/i18n/formatters';
 import type { PrintableSheet } from '@/state/sharing';
 
 export function buildPrintableSheet(
@@ -23,7 +23,7 @@ export function buildPrintableSheet(
       round.kind === 'contract'
         ? [
             t('tarot.oudlerCount', { count: round.oudlers }),
-            t('roundEntry.points', { points: formatNumber(round.takerPoints) }),
+            preventLineBreaks(t('roundEntry.points', { points: formatNumber(round.takerPoints) })),
             ...describeBonuses(t, round, rules, getPlayer),
             round.pousseMultiplier > 1 &&
               t('scoreboard.pousseMultiplier', { multiplier: round.pousseMultiplier }),

@@ -142,7 +142,7 @@ describe('contracts and highlights', () => {
     await renderSummary(FINISHED_GAME);
 
     expect(getLabels(/^(Biggest win|Took most often|Most rounds in the lead), /)).toEqual([
-      'Biggest win, +300, Inès · Round 5',
+      'Biggest win, +300, Inès · Round\u00A05',
       'Took most often, 2, Camille',
       'Most rounds in the lead, 5, Camille',
     ]);
@@ -151,7 +151,9 @@ describe('contracts and highlights', () => {
   test('Biggest win names every player who scored it in that round', async () => {
     await renderSummary(buildTiedGame());
 
-    expect(getLabels(/^Biggest win, /)).toEqual(['Biggest win, +100, Camille, Hugo · Round 1']);
+    expect(getLabels(/^Biggest win, /)).toEqual([
+      'Biggest win, +100, Camille, Hugo · Round\u00A01',
+    ]);
   });
 });
 

@@ -148,6 +148,19 @@ describe('a local game with 3 rounds, of which the backup has 2', () => {
     return openRestorePreview(bytes, { games: [buildTitledGame('Friday', 3)] });
   }
 
+  test('offers both versions with their totals', async () => {
+    await openConflict();
+
+    await pressButton(/^Friday/);
+
+    expect(
+      screen.getByText('3 rounds · Camille +450, Hugo −150, Inès −150, Léo −150'),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByText('2 rounds · Camille +300, Hugo −100, Inès −100, Léo −100'),
+    ).toBeOnTheScreen();
+  });
+
   test('is listed as a conflict', async () => {
     await openConflict();
 

@@ -7,6 +7,7 @@ import { Section } from '@/components/section';
 import type { GameMatch } from '@/domain/game-comparison';
 import type { ConflictResolution } from '@/domain/game-import';
 import { countPlayedRounds, getRoundNumber } from '@/domain/round-numbering';
+import { describeRoundCount } from '@/i18n/descriptions';
 import type { ImportPlan } from '@/state/game-import';
 
 import { TotalsComparison } from '../shared/totals-comparison';
@@ -45,7 +46,11 @@ export function MatchNotice({
         })}
       />
       <ChoiceList
-        choices={listResolutionChoices(t, match.localGame, game)}
+        choices={listResolutionChoices(
+          t,
+          describeRoundCount(t, match.localGame),
+          describeRoundCount(t, game),
+        )}
         value={resolution}
         onChange={onChangeResolution}
       />

@@ -1,18 +1,16 @@
 import type { TFunction } from 'i18next';
 
 import type { Choice } from '@/components/choice-list';
-import type { Game } from '@/domain/game';
 import { CONFLICT_RESOLUTIONS, type ConflictResolution } from '@/domain/game-import';
-import { describeRoundCount } from '@/i18n/descriptions';
 
 export function listResolutionChoices(
   t: TFunction,
-  localGame: Game,
-  incomingGame: Game,
+  localDescription: string,
+  incomingDescription: string,
 ): Choice<ConflictResolution>[] {
   const subtitles = {
-    keepLocal: describeRoundCount(t, localGame),
-    replace: describeRoundCount(t, incomingGame),
+    keepLocal: localDescription,
+    replace: incomingDescription,
     keepBoth: t('transfer.preview.keepBothHint'),
   };
   return CONFLICT_RESOLUTIONS.map((value) => ({

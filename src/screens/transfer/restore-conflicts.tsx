@@ -1,30 +1,41 @@
+import { keyBy } from 'es-toolkit/array';
+import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/card';
 import { ChoiceRow } from '@/components/choice-row';
 import { Section } from '@/components/section';
-import type { GamePairing } from '@/domain/game-comparison';
+import type { Game } from '@/domain/game';
+import { calculateTotals } from '@/domain/ranking';
 import { getRoundNumber } from '@/domain/round-numbering';
 import { describeRoundCount } from '@/i18n/descriptions';
-import { useFormatters } from '@/i18n/formatters';
-import type { RestoreChoices } from '@/state/restore';
+import { formatScore, useFormatters } from '@/i18n/formatters';
+import { playersAtom } from '@/state/players';
+import type { RestoreChoices, RestorePlan } from '@/state/restore';
 
 import { listResolutionChoices } from './resolution-choices';
 
 interface RestoreConflictsProps {
-  pairings: GamePairing[];
+  plan: RestorePlan;
   resolutions: RestoreChoices['resolutions'];
   onChange: (resolutions: RestoreChoices['resolutions']) => void;
 }
 
 export function RestoreConflicts({
-  pairings,
+  plan: { pairings, newProfiles },
   resolutions,
   onChange,
 }: RestoreConflictsProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatGameName } = useFormatters();
+  const profileById = keyBy([...useAtomValue(playersAtom), ...newProfiles], ({ id }) => id);
+  const describeVersion = (game: Game): string => {
+    const totals = calculateTotals(game).map(
+      ({ playerId, total }) => `${profileById[playerId]?.name}\u00A0${formatScore(total)}`,
+    );
+    return `${describeRoundCount(t, game)} · ${totals.join(', ')}`;
+  };
   const conflicts = pairings.flatMap(({ incomingGame, match }) =>
     match?.relation === 'different' ? [{ incomingGame, ...match }] : [],
   );
@@ -44,7 +55,11 @@ export function RestoreConflicts({
               roundNumber: getRoundNumber(localGame.rounds, commonRoundCount),
             })}
             valueColor="accent"
-            choices={listResolutionChoices(t, localGame, incomingGame)}
+            choices={listResolutionChoices(
+              t,
+              describeVersion(localGame),
+              describeVersion(incomingGame),
+            )}
             value={resolutions[incomingGame.id] ?? 'keepLocal'}
             onChange={(resolution) => onChange({ ...resolutions, [incomingGame.id]: resolution })}
           />

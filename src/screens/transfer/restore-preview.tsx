@@ -16,7 +16,7 @@ import { useToast } from '@/components/toast';
 import { useExclusiveTask } from '@/components/use-exclusive-task';
 import { useScreenNavigation } from '@/components/use-screen-navigation';
 import type { Backup } from '@/domain/game-transfer';
-import { useFormatters } from '@/i18n/formatters';
+import { preventLineBreaks, useFormatters } from '@/i18n/formatters';
 import {
   planRestoreAtom,
   restoreBackupAtom,
@@ -48,7 +48,7 @@ function RestoreForm({ plan }: { plan: RestorePlan }): ReactElement {
     { title: t('transfer.restore.newPlayers'), count: plan.newProfiles.length },
   ].filter(({ count }) => count > 0);
 
-  const nonBreakingDate = formatDate(plan.createdAt, 'shortDate').replaceAll(' ', '\u00A0');
+  const nonBreakingDate = preventLineBreaks(formatDate(plan.createdAt, 'shortDate'));
   const confirmRestore = async (): Promise<void> =>
     handleResult(await restoreBackup(plan, { includesSettings, resolutions }), () => {
       showSuccess('transfer.restore.done');
@@ -69,11 +69,7 @@ function RestoreForm({ plan }: { plan: RestorePlan }): ReactElement {
             ))}
           </RowGroup>
         )}
-        <RestoreConflicts
-          pairings={plan.pairings}
-          resolutions={resolutions}
-          onChange={setResolutions}
-        />
+        <RestoreConflicts plan={plan} resolutions={resolutions} onChange={setResolutions} />
         <RowGroup>
           <SwitchRow
             title={t('transfer.restore.settings')}
