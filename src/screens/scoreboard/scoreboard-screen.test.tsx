@@ -1,4 +1,5 @@
 import { buildDefaultRounds, buildGame, GAME_START_TIME } from '@test/builders';
+import { describeOnPlatform } from '@test/platform-tests';
 import { relaunchApp, renderApp, renderScoreboard } from '@test/render-app';
 import { deleteRecordedRound, openRound, pressMenuItem } from '@test/scoreboard-actions';
 import {
@@ -239,5 +240,26 @@ describe('keep awake', () => {
     await renderApp({ games: [ONE_ROUND_GAME] });
 
     expect(useKeepAwake).not.toHaveBeenCalled();
+  });
+});
+
+function isSwipeBackEnabled() {
+  return screen.UNSAFE_getAllByType('RNSScreen').at(-1).props.gestureEnabled;
+}
+
+describeOnPlatform('ios', () => {
+  beforeEach(async () => {
+    await renderScoreboard(buildGame());
+    await pressButton('More actions');
+  });
+
+  test('an open sheet disables the back swipe', () => {
+    expect(isSwipeBackEnabled()).toBe(false);
+  });
+
+  test('closing the sheet enables the back swipe again', async () => {
+    await pressButton('Close');
+
+    expect(isSwipeBackEnabled()).toBe(true);
   });
 });
