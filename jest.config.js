@@ -41,6 +41,8 @@ const nativeOptions = {
 module.exports = {
   // The first screen test of a worker transforms every route when the cache is cold.
   testTimeout: 180_000,
+  // The default leaves one core idle, which runs the tests serially on a 2-core machine.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '2GB',
   projects: [
     createProject('unit', 'ios', {
