@@ -24,7 +24,7 @@ export const failure = defineMessages({
     damagedGame: {
       title: 'This game is damaged',
       message:
-        'It cannot be opened. If a backup or another phone has it, restore or import it to get a readable copy.',
+        'It cannot be opened. If a backup or another phone has it, restore or import it, then delete this damaged copy.',
     },
     renderError: {
       title: 'Something went wrong',
@@ -63,7 +63,7 @@ export const failure = defineMessages({
     damagedGame: {
       title: 'Cette partie est abîmée',
       message:
-        'Elle ne peut pas s’ouvrir. Si une sauvegarde ou un autre téléphone la contient, restaurez-la ou importez-la.',
+        'Elle ne peut pas s’ouvrir. Récupérez-la dans une sauvegarde ou sur un autre téléphone, puis supprimez cette copie abîmée.',
     },
     renderError: {
       title: 'Un problème est survenu',
