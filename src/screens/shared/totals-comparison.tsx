@@ -1,5 +1,4 @@
-import { keyBy, unionBy } from 'es-toolkit/array';
-import { useAtomValue } from 'jotai';
+import { unionBy } from 'es-toolkit/array';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +14,8 @@ import type { Player } from '@/domain/player';
 import { createPlayerLookup } from '@/domain/player-lookup';
 import { calculateTotals } from '@/domain/ranking';
 import { formatScore } from '@/i18n/formatters';
-import { playersAtom } from '@/state/players';
+
+import { useProfileById } from './use-profile-by-id';
 
 interface TotalsComparisonProps {
   gameBefore: Game;
@@ -30,7 +30,7 @@ export function TotalsComparison({
   newProfiles = [],
 }: TotalsComparisonProps): ReactElement {
   const { t } = useTranslation();
-  const profileById = keyBy([...useAtomValue(playersAtom), ...newProfiles], ({ id }) => id);
+  const profileById = useProfileById(newProfiles);
   const seats = unionBy(gameAfter.seats, gameBefore.seats, (seat) => seat.playerId);
   const getPlayer = createPlayerLookup(seats, profileById);
   const totalsBefore = calculateTotals({ seats, rounds: gameBefore.rounds });

@@ -1,5 +1,3 @@
-import { keyBy } from 'es-toolkit/array';
-import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,9 +9,9 @@ import { calculateTotals } from '@/domain/ranking';
 import { getRoundNumber } from '@/domain/round-numbering';
 import { describeRoundCount } from '@/i18n/descriptions';
 import { formatScore, useFormatters } from '@/i18n/formatters';
-import { playersAtom } from '@/state/players';
 import type { RestoreChoices, RestorePlan } from '@/state/restore';
 
+import { useProfileById } from '../shared/use-profile-by-id';
 import { listResolutionChoices } from './resolution-choices';
 
 interface RestoreConflictsProps {
@@ -29,7 +27,7 @@ export function RestoreConflicts({
 }: RestoreConflictsProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatGameName } = useFormatters();
-  const profileById = keyBy([...useAtomValue(playersAtom), ...newProfiles], ({ id }) => id);
+  const profileById = useProfileById(newProfiles);
   const describeVersion = (game: Game): string => {
     const totals = calculateTotals(game).map(
       ({ playerId, total }) => `${profileById[playerId]?.name}\u00A0${formatScore(total)}`,
