@@ -246,6 +246,16 @@ describe('a failed read', () => {
     expect(screen.getByRole('alert')).toBeVisible();
   });
 
+  test('while creating a backup has its error cleared by a successful retry', async () => {
+    const { database } = await renderApp({ url: '/backup' });
+    database.failStatement();
+    await pressAndRunBatches('Create a backup');
+
+    await pressAndRunBatches('Create a backup');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   test('while comparing a backup ends the loading state with an error', async () => {
     const { bytes } = await createBackup({ games: [buildTitledGame('Friday', 2)] });
     const { database, services } = await renderApp({ url: '/backup' });

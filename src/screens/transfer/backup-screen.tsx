@@ -36,9 +36,8 @@ export function BackupScreen(): ReactElement {
       setDamagedGames([]);
       const result = await shareBackup(options);
       if (result.ok) {
-        return;
-      }
-      if (result.error.kind === 'damagedGames') {
+        handleResult(result);
+      } else if (result.error.kind === 'damagedGames') {
         setDamagedGames(result.error.games);
       } else {
         handleResult(createFailure(result.error));
